@@ -1,0 +1,5 @@
+export const LANGUAGES = ['ar', 'en'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+export type LocalizedText = Readonly<Record<Language, string>>;
