@@ -1,0 +1,40 @@
+import type { CustomItem } from '@/domain/custom-items/custom-item';
+import { stripDiacritics } from '@/domain/text/diacritics';
+
+import type { BookItem } from './book';
+
+/** Anything that can be displayed, counted, starred and shared: a book item or a custom item. */
+export interface Item extends Omit<
+  BookItem,
+  'chapterId' | 'order' | 'number' | 'searchKey' | 'meaning'
+> {
+  /** Null for a custom item, as are `number` and `meaning`. */
+  readonly chapterId: number | null;
+  readonly number: number | null;
+  readonly meaning: string | null;
+}
+
+export function convertCustomItem({ id, text, repeat, title, source }: CustomItem): Item {
+  return {
+    id,
+    chapterId: null,
+    number: null,
+    kind: 'recitation',
+    role: null,
+    textAr: text,
+    textPlain: stripDiacritics(text),
+    repeat,
+    occasions: [],
+    isOncePerDay: false,
+    reference: source ?? '',
+    referenceAr: source ?? '',
+    quran: [],
+    quranReference: null,
+    name: title === null ? null : { ar: title, en: title },
+    aliases: [],
+    note: null,
+    virtue: null,
+    meaning: null,
+    transliteration: null,
+  };
+}
