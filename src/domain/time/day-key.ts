@@ -21,3 +21,9 @@ export function addDays(day: DayKey, dayCount: number): DayKey {
 export function getWeekday(day: DayKey): number {
   return new Date(getUtcMidnight(day)).getUTCDay() + 1;
 }
+
+/** `month` is 1 for January. */
+export function parseDay(day: DayKey): { year: number; month: number; dayOfMonth: number } {
+  const [year = NaN, month = NaN, dayOfMonth = NaN] = day.split('-').map(Number);
+  return { year, month, dayOfMonth };
+}
