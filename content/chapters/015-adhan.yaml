@@ -17,7 +17,7 @@ entries:
         meaning: >-
           There is no power and no strength except through Allah.
         note:
-          ar: 'يقول مثل ما يقول المؤذن، إلا في «حي على الصلاة» و«حي على الفلاح» فيقول:'
+          ar: 'يقول مثل ما يقول المؤذن، إلا في «حي على الصلاة، وحي على الفلاح» فيقول:'
           en: 'Repeat what the muezzin says, except at “Come to prayer” (hayya ‘alas-salah) and “Come to success” (hayya ‘alal-falah), when you say:'
   - number: 23
     sources: [Muslim 386]

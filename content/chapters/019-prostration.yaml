@@ -50,6 +50,7 @@ entries:
         meaning: >-
           Glory be to the One to whom belong irresistible might, sovereignty, grandeur and magnificence.
   - number: 46
+    # عَلَانِيَة has a light ya, as in Qur’an 2:274; the shadda of some editions is a misprint.
     sources: [Muslim 483]
     items:
       - id: 461

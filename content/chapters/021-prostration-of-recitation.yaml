@@ -9,6 +9,7 @@ keywords:
   latin: [sujud tilawah, sujood tilawa, sajda tilawat, sajda e tilawat ki dua, ayat sajda, quran ka sajda]
 entries:
   - number: 50
+    # The closing words are not omitted: they are the excerpt of 23:14, in Uthmani spelling.
     sources: [Tirmidhi 3425, Hakim 1/220]
     uncheckedSources: [Hakim 1/220]
     items:

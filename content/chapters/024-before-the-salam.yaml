@@ -66,6 +66,7 @@ entries:
         meaning: >-
           O Allah, I ask You for Paradise, and I seek refuge in You from the Fire.
   - number: 62
+    # زَيِّنَّا is زَيِّنْ with the pronoun نَا, so the nun is doubled; some editions drop the shadda.
     sources: [Nasa'i 1305]
     items:
       - id: 621
