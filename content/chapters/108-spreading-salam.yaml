@@ -31,9 +31,8 @@ entries:
           «ثَلَاثٌ مَنْ جَمَعَهُنَّ فَقَدْ جَمَعَ الْإِيمَانَ: الْإِنْصَافُ مِنْ نَفْسِكَ، وَبَذْلُ السَّلَامِ لِلْعَالَمِ، وَالْإِنْفَاقُ
           مِنَ الْإِقْتَارِ».
         meaning: >-
-          “Whoever brings three things together has brought together the whole of faith: being
-          fair even against yourself, offering the greeting of peace to everyone, and giving when
-          you have little.”
+          “Whoever gathers three things has gathered faith: being fair even against yourself,
+          offering the greeting of peace to everyone, and giving when you have little.”
         note:
           ar: من كلام الصحابي عمار بن ياسر رضي الله عنه.
           en: >-

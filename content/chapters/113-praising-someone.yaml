@@ -9,6 +9,7 @@ keywords:
   latin: [madh, tazkiyah, wallahu hasibuhu, tareef karna, kisi ki tarif]
 entries:
   - number: 231
+    # The clause إن كان يعلم ذاك is a condition and is not recited, so it is in the note.
     sources: [Muslim 3000]
     items:
       - id: 2311

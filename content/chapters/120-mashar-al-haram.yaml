@@ -9,6 +9,7 @@ keywords:
   latin: [muzdalifah, muzdalifa ki dua, mashar al-haram, mashar ul haram, wuquf, hajj]
 entries:
   - number: 238
+    # جِدًّا takes tanwin fath alone; some editions type a redundant fatha beside it.
     sources: [Muslim 1218]
     items:
       - id: 2381

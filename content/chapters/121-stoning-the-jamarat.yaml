@@ -9,6 +9,7 @@ keywords:
   latin: [jamarat, jamrah, rami, ramy al-jimar, jamrat al-aqabah, mina, kankari marna, hajj]
 entries:
   - number: 239
+    # The book says only يكبر; the text is the takbir that this verb names.
     sources: [Bukhari 1753]
     items:
       - id: 2391

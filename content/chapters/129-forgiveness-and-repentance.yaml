@@ -9,6 +9,7 @@ keywords:
   latin: [istighfar, astaghfirullah, astagfirullah, astaghfar, tawbah, tauba, toba ki dua, maghfirah, gunah ki maafi]
 entries:
   - number: 248
+    # مَرَّةً is accusative as the tamyiz of سبعين; the genitive in some editions is an error.
     sources: [Bukhari 6307]
     items:
       - id: 2481

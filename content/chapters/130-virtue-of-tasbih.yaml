@@ -64,7 +64,8 @@ entries:
           Greatest.
         virtue:
           ar: >-
-            قال النبي صلى الله عليه وسلم: «لأن أقول» هذه الكلمات «أحب إلي مما طلعت عليه الشمس».
+            قال النبي صلى الله عليه وسلم: «لأن أقول: سبحان الله، والحمد لله، ولا إله إلا الله،
+            والله أكبر، أحب إلي مما طلعت عليه الشمس».
           en: >-
             The Prophet (peace and blessings be upon him) said that saying these words was dearer
             to him than everything the sun rises over.
@@ -96,7 +97,8 @@ entries:
         meaning: >-
           Glory and praise be to Allah, the Magnificent.
         virtue:
-          ar: من قالها غرست له نخلة في الجنة.
+          ar: >-
+            من قال: سبحان الله العظيم وبحمده، غرست له نخلة في الجنة.
           en: Whoever says this has a date palm planted for him in Paradise.
   - number: 260
     sources: [Bukhari 4205, Muslim 2704]

@@ -8,8 +8,8 @@ verses:
       over Him, and no sleep. Everything in the heavens and everything on the earth is His. Who
       could intercede with Him without His permission? He knows what lies ahead of them and what
       lies behind them, and they grasp nothing of His knowledge except what He wills. His
-      Footstool spans the heavens and the earth, and keeping them both is no burden to Him. He is
-      the Most High, the Magnificent.
+      Footstool (Kursi) spans the heavens and the earth, and keeping them both is no burden to
+      Him. He is the Most High, the Magnificent.
   285:
     plain: آمن الرسول بما أنزل إليه من ربه والمؤمنون كل آمن بالله وملائكته وكتبه ورسله لا نفرق بين أحد من رسله وقالوا سمعنا وأطعنا غفرانك ربنا وإليك المصير
     meaning: >-

@@ -27,8 +27,8 @@ verses:
   6:
     plain: فلعلك باخع نفسك على آثارهم إن لم يؤمنوا بهذا الحديث أسفا
     meaning: >-
-      Perhaps you will destroy yourself with grief as they turn away, if they do not believe in
-      this message.
+      Perhaps you will destroy yourself with grieving after them, if they do not believe in this
+      message.
   7:
     plain: إنا جعلنا ما على الأرض زينة لها لنبلوهم أيهم أحسن عملا
     meaning: >-

@@ -16,7 +16,7 @@ verses:
   4:
     plain: ومن شر النفاثات في العقد
     meaning: >-
-      from the evil of the sorceresses who blow on knots,
+      from the evil of those who blow on knots,
   5:
     plain: ومن شر حاسد إذا حسد
     meaning: >-
