@@ -1,0 +1,37 @@
+id: 45
+title:
+  ar: دعاء طرد الشيطان ووساوسه
+  en: Driving away Satan and his whispers
+topics: [distress]
+keywords:
+  ar: [الشياطين, إبليس, الجن, الوسواس, الوسوسة, التعوذ, الحماية من الشيطان, تحصين البيت]
+  en: [devil, demons, evil spirits, temptation, evil thoughts, protection from the devil, repel Satan]
+  latin: [shaytan, shaitan, iblis, jinn, waswas, shaitan se bachne ki dua, shaitan bhagane ki dua, taawwudh]
+entries:
+  - number: 141
+    sources: [Abu Dawud 764, Ibn Majah 807]
+    items:
+      - id: 1411
+        kind: guidance
+        text: >-
+          الِاسْتِعَاذَةُ بِاللَّهِ مِنْهُ.
+        meaning: >-
+          Seeking refuge in Allah from Satan.
+  - number: 142
+    sources: [Bukhari 608, Muslim 389]
+    items:
+      - id: 1421
+        kind: guidance
+        text: >-
+          الْأَذَانُ.
+        meaning: >-
+          The adhan, the call to prayer.
+  - number: 143
+    sources: [Muslim 780]
+    items:
+      - id: 1431
+        kind: guidance
+        text: >-
+          الْأَذْكَارُ وَقِرَاءَةُ الْقُرْآنِ.
+        meaning: >-
+          The remembrances and reciting the Qur’an.

@@ -1,0 +1,18 @@
+id: 46
+title:
+  ar: الدعاء حينما يقع ما لا يرضاه أو غلب على أمره
+  en: When things go wrong
+topics: [distress]
+keywords:
+  ar: [القضاء والقدر, الرضا بالقدر, الفشل, الخسارة, خيبة الأمل, فوات الفرصة, الرسوب, حدث مكروه, لو أني فعلت]
+  en: [setback, failure, failed, disappointment, mishap, missed opportunity, if only, fate, destiny, accepting the decree, out of my control]
+  latin: [qadarullah, qaddarallah, qadr allah, qadar, taqdeer, qismat, nakami, nuqsan]
+entries:
+  - number: 144
+    sources: [Muslim 2664]
+    items:
+      - id: 1441
+        text: >-
+          قَدَرُ اللَّهِ وَمَا شَاءَ فَعَلَ.
+        meaning: >-
+          It is the decree of Allah, and He does what He wills.
