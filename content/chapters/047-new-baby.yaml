@@ -19,8 +19,8 @@ entries:
           May Allah bless you in the child given to you. May you thank the Giver, may the child
           reach full strength, and may you be granted his dutiful kindness.
         note:
-          ar: تقال لمن رزق بمولود.
-          en: Said to someone who has had a child.
+          ar: تقال لمن رزق بمولود، وهي وجوابها مما ذكره الإمام النووي.
+          en: Said to someone who has had a child. This wording and its reply are given by the scholar al-Nawawi.
       - id: 1452
         role: reply
         text: >-

@@ -9,6 +9,7 @@ keywords:
   latin: [mayyit, mayyat ki aankhen band karna, wafat, inteqal, marne ke baad ki dua]
 entries:
   - number: 155
+    # wording: the book prints the instruction باسمه after لفلان; it is not recited, so the slot and the note carry it.
     sources: [Muslim 920]
     items:
       - id: 1551

@@ -27,6 +27,7 @@ entries:
           O Allah, relieve us with rain. O Allah, relieve us with rain. O Allah, relieve us with
           rain.
   - number: 171
+    # omitted: the editions spell وأحيي; the masculine imperative drops its final ya, so it is وَأَحْيِ.
     sources: [Abu Dawud 1176]
     items:
       - id: 1711

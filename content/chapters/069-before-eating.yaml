@@ -9,6 +9,7 @@ keywords:
   latin: [khana khane ki dua, khane se pehle ki dua, doodh peene ki dua, taam, akl, bismillah, sebelum makan]
 entries:
   - number: 178
+    # omitted: فليقل is narration and stands in the notes.
     sources: [Abu Dawud 3767, Tirmidhi 1858]
     items:
       - id: 1781
@@ -29,6 +30,7 @@ entries:
           ar: فإن نسي في أوله فليقل هذا.
           en: Said if you forgot to say Allah’s name at the start of the meal.
   - number: 179
+    # omitted: فليقل is narration and stands in the notes.
     sources: [Tirmidhi 3455]
     items:
       - id: 1791

@@ -9,6 +9,7 @@ keywords:
   latin: [dajjal, dajal, masih ad dajjal, surah kahf, surah al kahf, fitna e dajjal, dajjal se hifazat]
 entries:
   - number: 199
+    # vowel: the lam of the article takes a helping kasra before hamzat al-wasl in وَالِاسْتِعَاذَةُ; a sukun there cannot be pronounced.
     sources: [Muslim 809]
     items:
       - id: 1991

@@ -9,6 +9,7 @@ keywords:
   latin: [bulandi par charhna, utarte waqt, charhai, utrai, safar mein takbir]
 entries:
   - number: 214
+    # vowel: the verb is صَعِدَ يَصْعَدُ, with a kasra on the ayn in the past tense; صَعَدْنَا is an error that four witnesses share.
     sources: [Bukhari 2993]
     items:
       - id: 2141
