@@ -9,6 +9,7 @@ keywords:
   latin: [istikhara, istikharah, istekhara, estekhara, salat al istikhara, salatul istikhara, istikhare ki dua, namaz e istikhara, faisla]
 entries:
   - number: 74
+    # omitted, wording: the narrator's alternative (أو قال: عاجله وآجله) is not recited, so both occurrences are given in the note.
     sources: [Bukhari 6382]
     items:
       - id: 741

@@ -170,6 +170,7 @@ entries:
         meaning: >-
           O Allah, I ask You for pardon and well-being in this world and the next. O Allah, I ask You for pardon and well-being in my religion, my worldly life, my family and my wealth. O Allah, cover my faults and calm my fears. O Allah, guard me from in front of me and from behind me, on my right and on my left, and from above me; and I seek refuge in Your greatness from being destroyed unawares from beneath me.
   - number: 85
+    # vowel: وَشِرْكِهِ (his call to shirk) and وَشَرَكِهِ (his snare) are both transmitted. The first is the better known, and matches entry 109.
     sources: [Abu Dawud 5067, Tirmidhi 3529]
     items:
       - id: 851

@@ -34,3 +34,6 @@ entries:
           اللَّهُمَّ إِيَّاكَ نَعْبُدُ، وَلَكَ نُصَلِّي وَنَسْجُدُ، وَإِلَيْكَ نَسْعَى وَنَحْفِدُ، نَرْجُو رَحْمَتَكَ، وَنَخْشَى عَذَابَكَ، إِنَّ عَذَابَكَ بِالْكَافِرِينَ مُلْحَقٌ، اللَّهُمَّ إِنَّا نَسْتَعِينُكَ، وَنَسْتَغْفِرُكَ، وَنُثْنِي عَلَيْكَ الْخَيْرَ، وَلَا نَكْفُرُكَ، وَنُؤْمِنُ بِكَ، وَنَخْضَعُ لَكَ، وَنَخْلَعُ مَنْ يَكْفُرُكَ.
         meaning: >-
           O Allah, You alone we worship, to You we pray and prostrate, and towards You we strive and hasten to serve. We hope for Your mercy and we fear Your punishment; Your punishment will surely overtake the disbelievers. O Allah, we ask for Your help and we ask for Your forgiveness. We praise You with all that is good and we are not ungrateful to You. We believe in You, we submit to You, and we disown whoever disbelieves in You.
+        note:
+          ar: من قنوت الصحابي عمر بن الخطاب رضي الله عنه.
+          en: These are the words of the Companion Umar ibn al-Khattab.

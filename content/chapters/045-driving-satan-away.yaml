@@ -9,6 +9,7 @@ keywords:
   latin: [shaytan, shaitan, iblis, jinn, waswas, shaitan se bachne ki dua, shaitan bhagane ki dua, taawwudh]
 entries:
   - number: 141
+    # vowel: the lam of the article takes a helping kasra before the hamzat al-wasl of استعاذة; a sukun there cannot be pronounced.
     sources: [Abu Dawud 764, Ibn Majah 807]
     items:
       - id: 1411

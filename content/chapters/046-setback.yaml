@@ -9,6 +9,7 @@ keywords:
   latin: [qadarullah, qaddarallah, qadr allah, qadar, taqdeer, qismat, nakami, nuqsan]
 entries:
   - number: 144
+    # vowel: قَدَرُ اللَّهِ (noun) and قَدَّرَ اللَّهُ (verb) are both transmitted. After the noun, the name of Allah is genitive.
     sources: [Muslim 2664]
     items:
       - id: 1441
