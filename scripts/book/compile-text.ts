@@ -6,11 +6,20 @@ import { resolvePassage, type Passage, type Quran } from './quran/passage';
 import { expandTags, findTagKeys } from './quran/reference';
 import type { ItemContent } from './schema';
 import { removeSlotLabels } from './slots';
+import { transliterateProse, transliterateVerse } from './transliteration/transliterate';
 
 type TextFields = Pick<
   BookItem,
   'textAr' | 'textPlain' | 'searchKey' | 'quran' | 'quranReference' | 'meaning' | 'transliteration'
 >;
+
+function transliterateText(text: string, quran: Quran): string {
+  return expandTags(
+    text,
+    (key) => formatLatin(resolvePassage(key, quran), (verse) => transliterateVerse(verse.uthmani)),
+    transliterateProse,
+  );
+}
 
 export function compileText(item: ItemContent, quran: Quran): TextFields {
   const getPassage = (key: string): Passage => resolvePassage(key, quran);
@@ -29,6 +38,6 @@ export function compileText(item: ItemContent, quran: Quran): TextFields {
     meaning: expandTags(item.meaning, (key) =>
       formatLatin(getPassage(key), (verse) => verse.meaning),
     ),
-    transliteration: null,
+    transliteration: item.kind === 'guidance' ? null : transliterateText(item.text, quran),
   };
 }

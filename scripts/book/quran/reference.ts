@@ -1,4 +1,5 @@
 const TAG = /<([^<>]*)>/g;
+const TRIMMED_TEXT = /\S(?:.*\S)?/;
 const REFERENCE = /^(\d+)(?::(\d+)(?:-(\d+))?(?:@(\d+)-(\d+))?)?$/;
 
 /** 1-based and inclusive. */
@@ -38,7 +39,7 @@ export function findTagKeys(text: string): string[] {
   return (text.match(TAG) ?? []).map((tag) => tag.slice(1, -1));
 }
 
-/** Maps the tags of `text` and the prose between them separately, and concatenates the results. */
+/** Maps the tags of `text` and the prose between them separately, keeping the spaces around tags. */
 export function expandTags(
   text: string,
   mapTag: (key: string) => string,
@@ -47,6 +48,6 @@ export function expandTags(
   // split() puts the captured keys at the odd indices.
   return text
     .split(TAG)
-    .map((part, index) => (index % 2 === 1 ? mapTag(part) : mapProse(part)))
+    .map((part, index) => (index % 2 === 1 ? mapTag(part) : part.replace(TRIMMED_TEXT, mapProse)))
     .join('');
 }
