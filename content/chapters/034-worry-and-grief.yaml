@@ -16,7 +16,7 @@ entries:
         text: >-
           اللَّهُمَّ إِنِّي عَبْدُكَ، ابْنُ عَبْدِكَ، ابْنُ أَمَتِكَ، نَاصِيَتِي بِيَدِكَ، مَاضٍ فِيَّ حُكْمُكَ، عَدْلٌ فِيَّ قَضَاؤُكَ، أَسْأَلُكَ بِكُلِّ اسْمٍ هُوَ لَكَ، سَمَّيْتَ بِهِ نَفْسَكَ، أَوْ أَنْزَلْتَهُ فِي كِتَابِكَ، أَوْ عَلَّمْتَهُ أَحَدًا مِنْ خَلْقِكَ، أَوِ اسْتَأْثَرْتَ بِهِ فِي عِلْمِ الْغَيْبِ عِنْدَكَ، أَنْ تَجْعَلَ الْقُرْآنَ رَبِيعَ قَلْبِي، وَنُورَ صَدْرِي، وَجَلَاءَ حُزْنِي، وَذَهَابَ هَمِّي.
         meaning: >-
-          O Allah, I am Your servant, son of Your servant, son of Your maidservant. My forelock is in Your hand, Your judgement of me is carried out, and Your decree for me is just. I ask You by every name that is Yours, which You have named Yourself with, or revealed in Your Book, or taught to any of Your creation, or kept to Yourself in the knowledge of the unseen that is with You, to make the Qur’an the spring of my heart, the light of my chest, the lifting of my grief and the departure of my worry.
+          O Allah, I am Your servant, son of Your servant, son of Your maidservant. My forelock is in Your hand, Your judgement of me is carried out, and Your decree for me is just. I ask You by every name that is Yours, which You have named Yourself with, or revealed in Your Book, or taught to any of Your creation, or kept to Yourself in the knowledge of the unseen that is with You, to make the Qur’an the springtime of my heart, the light of my chest, the lifting of my grief and the departure of my worry.
   - number: 121
     sources: [Bukhari 2893]
     items:

@@ -27,7 +27,7 @@ entries:
         text: >-
           اللَّهُ أَكْبَرُ، اللَّهُ أَعَزُّ مِنْ خَلْقِهِ جَمِيعًا، اللَّهُ أَعَزُّ مِمَّا أَخَافُ وَأَحْذَرُ، أَعُوذُ بِاللَّهِ الَّذِي لَا إِلَهَ إِلَّا هُوَ، الْمُمْسِكِ السَّمَاوَاتِ السَّبْعِ أَنْ يَقَعْنَ عَلَى الْأَرْضِ إِلَّا بِإِذْنِهِ، مِنْ شَرِّ عَبْدِكَ [فُلَانٍ|name]، وَجُنُودِهِ وَأَتْبَاعِهِ وَأَشْيَاعِهِ، مِنَ الْجِنِّ وَالْإِنْسِ، اللَّهُمَّ كُنْ لِي جَارًا مِنْ شَرِّهِمْ، جَلَّ ثَنَاؤُكَ، وَعَزَّ جَارُكَ، وَتَبَارَكَ اسْمُكَ، وَلَا إِلَهَ غَيْرُكَ.
         meaning: >-
-          Allah is the Greatest. Allah is mightier than all His creation. Allah is mightier than what I fear and dread. I seek refuge in Allah, besides whom there is no god, who holds the seven heavens from falling upon the earth except by His permission, from the evil of Your servant [name], and of his troops, his followers and his supporters among jinn and humankind. O Allah, be my protector from their evil. Glorious is Your praise, mighty is the one You protect, blessed is Your name, and there is no god other than You.
+          Allah is the Greatest. Allah is mightier than all His creation. Allah is mightier than what I fear and dread. I seek refuge in Allah, besides whom there is no god, who keeps the seven heavens from falling upon the earth except by His permission, from the evil of Your servant [name], and of his troops, his followers and his supporters among jinn and humankind. O Allah, be my protector from their evil. Glorious is Your praise, mighty is the one You protect, blessed is Your name, and there is no god other than You.
         note:
           ar: من قول الصحابي عبد الله بن عباس رضي الله عنهما.
           en: These are the words of the Companion Abdullah ibn Abbas.
