@@ -25,7 +25,7 @@ entries:
         text: >-
           أَسْأَلُ اللَّهَ الْعَظِيمَ، رَبَّ الْعَرْشِ الْعَظِيمِ، أَنْ يَشْفِيَكَ.
         meaning: >-
-          I ask Allah the Magnificent, Lord of the magnificent Throne, to heal you.
+          I ask Allah the Magnificent, Lord of the mighty Throne, to heal you.
         virtue:
           ar: ما من مسلم يعود مريضا لم يحضر أجله فيقولها سبع مرات إلا عوفي المريض.
           en: >-
