@@ -31,4 +31,4 @@ entries:
         text: >-
           مِلْءَ السَّمَاوَاتِ وَمِلْءَ الْأَرْضِ وَمَا بَيْنَهُمَا، وَمِلْءَ مَا شِئْتَ مِنْ شَيْءٍ بَعْدُ، أَهْلَ الثَّنَاءِ وَالْمَجْدِ، أَحَقُّ مَا قَالَ الْعَبْدُ، وَكُلُّنَا لَكَ عَبْدٌ، اللَّهُمَّ لَا مَانِعَ لِمَا أَعْطَيْتَ، وَلَا مُعْطِيَ لِمَا مَنَعْتَ، وَلَا يَنْفَعُ ذَا الْجَدِّ مِنْكَ الْجَدُّ.
         meaning: >-
-          Praise that fills the heavens, fills the earth and what lies between them, and fills whatever else You will beyond that. You who are worthy of praise and glory, the truest thing a servant has said, and we are all Your servants, is this: O Allah, no one can withhold what You give, no one can give what You withhold, and no one’s fortune can avail them against You.
+          Praise that fills the heavens, fills the earth and what lies between them, and fills whatever else You will beyond that. O You who are worthy of praise and glory, the truest thing a servant has said, and we are all Your servants, is this: O Allah, no one can withhold what You give, no one can give what You withhold, and no one’s fortune can avail them against You.

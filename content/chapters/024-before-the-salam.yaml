@@ -90,7 +90,7 @@ entries:
         text: >-
           اللَّهُمَّ إِنِّي أَسْأَلُكَ بِأَنَّ لَكَ الْحَمْدَ، لَا إِلَهَ إِلَّا أَنْتَ وَحْدَكَ لَا شَرِيكَ لَكَ، الْمَنَّانُ، يَا بَدِيعَ السَّمَاوَاتِ وَالْأَرْضِ، يَا ذَا الْجَلَالِ وَالْإِكْرَامِ، يَا حَيُّ يَا قَيُّومُ، إِنِّي أَسْأَلُكَ الْجَنَّةَ، وَأَعُوذُ بِكَ مِنَ النَّارِ.
         meaning: >-
-          O Allah, I ask You, since all praise is Yours and there is no god but You, alone, with no partner, the Bountiful Giver. O Originator of the heavens and the earth, O Lord of majesty and honour, O Ever-Living, O Sustainer of all, I ask You for Paradise, and I seek refuge in You from the Fire.
+          O Allah, I ask You, since all praise is Yours and there is no god but You, alone, with no partner, the Bountiful Giver. O Originator of the heavens and the earth, O Possessor of majesty and honour, O Ever-Living, O Sustainer of all, I ask You for Paradise, and I seek refuge in You from the Fire.
   - number: 65
     sources: [Abu Dawud 1493, Tirmidhi 3475]
     items:
@@ -99,4 +99,4 @@ entries:
         text: >-
           اللَّهُمَّ إِنِّي أَسْأَلُكَ بِأَنِّي أَشْهَدُ أَنَّكَ أَنْتَ اللَّهُ لَا إِلَهَ إِلَّا أَنْتَ، الْأَحَدُ الصَّمَدُ، الَّذِي لَمْ يَلِدْ وَلَمْ يُولَدْ، وَلَمْ يَكُنْ لَهُ كُفُوًا أَحَدٌ.
         meaning: >-
-          O Allah, I ask You by my bearing witness that You are Allah, there is no god but You, the Only, the Self-Sufficient on whom all depend, who has not begotten and was not begotten, and to whom no one is equal.
+          O Allah, I ask You, since I bear witness that You are Allah, there is no god but You, the Only, the Self-Sufficient on whom all depend, who has not begotten and was not begotten, and to whom no one is equal.
