@@ -14,7 +14,7 @@ entries:
       - id: 1471
         aliases: [la basa tahurun inshallah]
         text: >-
-          لَا بَأْسَ، طَهُورٌ إِنْ شَاءَ اللَّهُ.
+          لَا بَأْسَ طَهُورٌ إِنْ شَاءَ اللَّهُ.
         meaning: >-
           No harm: it is a purification, if Allah wills.
   - number: 148

@@ -25,6 +25,6 @@ entries:
             يذكر الميت باسمه مكان «فلان». وللمرأة تؤنث الضمائر: «دَرَجَتَهَا»، «وَاخْلُفْهَا فِي
             عَقِبِهَا»، «لَنَا وَلَهَا»، «وَافْسَحْ لَهَا فِي قَبْرِهَا، وَنَوِّرْ لَهَا فِيهِ».
           en: >-
-            In the marked place, say “li” followed by the person’s name. For a woman the pronouns
-            are feminine: “darajatahā”, “wakhlufhā fī ʿaqibihā”, “lanā wa lahā”, “wafsaḥ lahā fī
-            qabrihā, wa nawwir lahā fīh”.
+            Say the person’s name in the marked place. For a woman the pronouns
+            are feminine: “darajatahā”, “wakhlufhā fī ʿaqibihā”, “lanā walahā”, “wafsaḥ lahā fī
+            qabrihā, wanawwir lahā fīh”.

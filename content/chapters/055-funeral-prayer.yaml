@@ -30,8 +30,8 @@ entries:
             للمرأة تؤنث الضمائر: «اللَّهُمَّ اغْفِرْ لَهَا وَارْحَمْهَا، وَعَافِهَا، وَاعْفُ
             عَنْهَا»، وهكذا.
           en: >-
-            For a woman the endings “-hu” and “-hi” (him, his) become “-hā” (her): “lahā warḥamhā,
-            wa ʿāfihā, waʿfu ʿanhā”, and so on.
+            For a woman the endings “-hu”, “-hi” and “-h” (him, his) become “-hā” (her): “lahā warḥamhā,
+            waʿāfihā, waʿfu ʿanhā”, and so on.
   - number: 157
     sources: [Abu Dawud 3201, Tirmidhi 1024]
     items:
@@ -89,6 +89,6 @@ entries:
             رَحْمَتِكَ، وَأَنْتَ غَنِيٌّ عَنْ عَذَابِهَا، إِنْ كَانَتْ مُحْسِنَةً فَزِدْ فِي
             حَسَنَاتِهَا، وَإِنْ كَانَتْ مُسِيئَةً فَتَجَاوَزْ عَنْهَا».
           en: >-
-            For a woman the words are feminine: “Allāhumma amatuka wabnatu amatika-ḥtājat ilā
-            raḥmatik, wa anta ghaniyyun ʿan ʿadhābihā, in kānat muḥsinatan fazid fī ḥasanātihā, wa
-            in kānat musīʾatan fatajāwaz ʿanhā”.
+            For a woman the words are feminine: “Allāhumma amatuka wabnatu amatika ḥtājat ilā
+            raḥmatik, waʾanta ghaniyyun ʿan ʿadhābihā, in kānat muḥsinatan fazid fī ḥasanātihā,
+            waʾin kānat musīʾatan fatajāwaz ʿanhā”.

@@ -45,8 +45,7 @@ entries:
             «اجْعَلْهَا»، «لِوَالِدَيْهَا»، «ثَقِّلْ بِهَا»، وهكذا.
           en: >-
             It is also good to say this. Its wording is from later scholars, and is not part of Abu
-            Hurayrah’s report. For a girl the endings “-hu” and “-hi” (him, his) become “-hā” (her):
-            “ijʿalhā”, “liwālidayhā”, “thaqqil bihā”, and so on.
+            Hurayrah’s report. For a girl the endings “-hu”, “-hi” and “-h” (him, his) become “-hā” (her): “Allāhumma jʿalhā”, “liwālidayhā”, “thaqqil bihā”, and so on.
   - number: 161
     sources: [Baghawi 5/357]
     uncheckedSources: [Baghawi 5/357]
@@ -62,4 +61,4 @@ entries:
             «اجْعَلْهَا».
           en: >-
             The early scholar al-Hasan al-Basri used to recite al-Fatihah over a child and say this.
-            For a girl say “ijʿalhā” (make her).
+            For a girl say “Allāhumma jʿalhā” (O Allah, make her).

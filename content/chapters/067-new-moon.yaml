@@ -20,3 +20,6 @@ entries:
           Allah is the Greatest. O Allah, let this new moon rise over us with security and faith,
           with safety and Islam, and with success in what You love, our Lord, and are pleased with.
           Our Lord and your Lord is Allah.
+        note:
+          ar: الخطاب في الجملة الأخيرة للهلال.
+          en: The last sentence is addressed to the new moon.
