@@ -4,13 +4,15 @@ import { SAJDAH_SIGN } from './mushaf';
 import type { Passage, Verse } from './passage';
 
 const END_OF_VERSE = '\u06DD';
-// Keeps a verse number from starting a line.
+// Keeps a verse number or a sign from starting a line.
 const NO_BREAK_SPACE = '\u00A0';
+const SPACE_BEFORE_SIGN = new RegExp(` (?=[\\p{M}${SAJDAH_SIGN}])`, 'gu');
 
 function formatArabic({ basmala, verses }: Passage, getText: (verse: Verse) => string): string {
   const numberedVerses = verses.map((verse) => {
     const marker = NO_BREAK_SPACE + END_OF_VERSE + localizeDigits(verse.number, 'ar');
-    return getText(verse) + (verse.reachesVerseEnd ? marker : '');
+    const text = getText(verse).replace(SPACE_BEFORE_SIGN, NO_BREAK_SPACE);
+    return text + (verse.reachesVerseEnd ? marker : '');
   });
   const body = `﴿${numberedVerses.join(' ')}﴾`;
   return basmala ? `﴿${getText(basmala)}﴾ ${body}` : body;

@@ -14,20 +14,24 @@ const FIRST_VOWEL_IS_U = /^[^aāiīuū]+[uū]/;
 const ALWAYS_STARTS_WITH_I = /^(smu|bn|mruʾ|mshū|qḍū|mḍū|rmū)/;
 const FINAL_CONSONANT = /([stdkg]h|[^aāiīuū])$/;
 
-function getOpeningVowel({ arabic, latin }: Word): string {
-  if (!arabic.startsWith(ALEF_WASL)) return '';
-  const hasArticle = arabic.includes('-');
-  if (hasArticle || NAME_OF_ALLAH.test(latin)) return 'a';
-  return FIRST_VOWEL_IS_U.test(latin) && !ALWAYS_STARTS_WITH_I.test(latin) ? 'u' : 'i';
+function hasArticle({ arabic, latin }: Word): boolean {
+  return arabic.includes('-') || NAME_OF_ALLAH.test(latin);
 }
 
-function appendWord(phrase: string, { arabic, latin }: Word): string {
+function getOpeningVowel(word: Word): string {
+  if (!word.arabic.startsWith(ALEF_WASL)) return '';
+  if (hasArticle(word)) return 'a';
+  return FIRST_VOWEL_IS_U.test(word.latin) && !ALWAYS_STARTS_WITH_I.test(word.latin) ? 'u' : 'i';
+}
+
+function appendWord(phrase: string, word: Word): string {
+  const { arabic, latin } = word;
   const [firstLetter] = splitLetters(arabic);
   if (firstLetter?.base === ALEF_WASL) {
     // Tanwin is the one ending whose helping vowel is not written.
     const joinedPhrase = shortenFinalVowel(phrase).replace(/n$/, 'ni');
-    // Readers know these as one word: bismillāh, subḥānallāh.
-    return joinedPhrase + (NAME_OF_ALLAH.test(latin) ? '' : ' ') + latin;
+    // The article closes the preceding syllable: bismillāhir-raḥmān.
+    return joinedPhrase + (hasArticle(word) ? '' : ' ') + latin;
   }
   if (firstLetter?.marks.includes(SHADDA)) {
     return `${phrase.replace(FINAL_CONSONANT, CONSONANTS[firstLetter.base] ?? '')} ${latin}`;
