@@ -13,6 +13,8 @@ module.exports = {
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       setupFiles: ['<rootDir>/test/unit/setup.ts'],
       moduleNameMapper,
+      // arktype ships only ES modules.
+      transformIgnorePatterns: ['/node_modules/(?!arktype/)'],
     },
   ],
 };

@@ -60,7 +60,9 @@ function calculateUncheckedTimes(day: DayKey, settings: PrayerSettings): PrayerT
 /** adhan dates by longitude, which is a day off where the date line deviates, as in Samoa. */
 function getSolarDay(day: DayKey, { longitude, timeZone }: PrayerLocation): DayKey {
   const noon = getTimestamp({ day, minuteOfDay: NOON_MINUTE }, timeZone);
-  return getUtcDay(noon + (longitude / LONGITUDE_DEGREES_PER_HOUR) * HOUR_MS);
+  // adhan treats longitude -180 as 180.
+  const degreesEast = longitude === -180 ? 180 : longitude;
+  return getUtcDay(noon + (degreesEast / LONGITUDE_DEGREES_PER_HOUR) * HOUR_MS);
 }
 
 function createParameters(day: DayKey, settings: PrayerSettings): adhan.CalculationParameters {
