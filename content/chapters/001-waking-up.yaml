@@ -4,8 +4,8 @@ title:
   en: Waking up
 topics: [daily]
 keywords:
-  ar: [الصحيان, صحيت من النوم, القيام من النوم, استيقظت, اليقظة, الاستيقاظ في الليل, لما أصحى, النهوض من الفراش]
-  en: [wake up, woke up, getting up, awake, after sleep, getting out of bed, waking at night]
+  ar: [الصحيان, صحيت من النوم, القيام من النوم, استيقظت, اليقظة, الاستيقاظ في الليل, لما أصحى, النهوض من الفراش, المنبه, سو کر اٹھنے کی دعا]
+  en: [wake up, woke up, getting up, awake, after sleep, getting out of bed, waking at night, alarm clock]
   latin: [istiqaz, istiqadh, so kar uthne ki dua, neend se uthne ki dua, jagne ki dua, bedar hone ki dua]
 entries:
   - number: 1

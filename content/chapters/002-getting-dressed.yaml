@@ -4,7 +4,7 @@ title:
   en: Getting dressed
 topics: [home]
 keywords:
-  ar: [الملابس, ارتداء الملابس, اللباس, لبس الثياب, الهدوم, القميص]
+  ar: [الملابس, ارتداء الملابس, اللباس, لبس الثياب, الهدوم, القميص, کپڑے پہننے کی دعا]
   en: [putting on clothes, wearing clothes, dressing, clothing, garment, shirt]
   latin: [libas, lubs thawb, thobe, kapre pehnne ki dua, kapde pehenne ki dua, libas pehanne ki dua]
 entries:

@@ -4,7 +4,7 @@ title:
   en: Leaving home
 topics: [home]
 keywords:
-  ar: [الخروج من البيت, الطلوع من البيت, مغادرة المنزل, الخروج من الدار, الذهاب للعمل, الذهاب للمدرسة, الدوام, التوكل]
+  ar: [الخروج من البيت, الطلوع من البيت, مغادرة المنزل, الخروج من الدار, الذهاب للعمل, الذهاب للمدرسة, الدوام, التوكل, رايح الشغل, گھر سے نکلنے کی دعا]
   en: [leaving the house, going out, going outside, going to work, going to school, exiting the house, trust in Allah]
   latin: [khuruj manzil, bismillahi tawakkaltu, tawakkul, ghar se nikalne ki dua, ghar se bahar jane ki dua]
 entries:

@@ -4,7 +4,7 @@ title:
   en: Entering the home
 topics: [home]
 keywords:
-  ar: [دخول البيت, الرجوع إلى البيت, العودة للمنزل, دخول الدار, دخول الشقة, السلام على الأهل]
+  ar: [دخول البيت, الرجوع إلى البيت, العودة للمنزل, دخول الدار, دخول الشقة, السلام على الأهل, گھر میں داخل ہونے کی دعا]
   en: [entering the house, coming home, arriving home, back home, going indoors, greeting the family]
   latin: [dukhul manzil, dukhul bayt, bismillahi walajna, ghar mein dakhil hone ki dua, ghar aane ki dua]
 entries:

@@ -5,7 +5,7 @@ title:
 topics: [prayer]
 keywords:
   ar: [قبل التسليم, آخر الصلاة, نهاية الصلاة, بعد التحيات, عذاب القبر, فتنة المحيا والممات, سؤال الجنة, النجاة من النار]
-  en: [end of the prayer, before finishing salah, before taslim, final sitting, punishment of the grave, asking for paradise, protection from hellfire]
+  en: [end of the prayer, before finishing salah, before taslim, final sitting, punishment of the grave, asking for paradise, protection from hellfire, asking for heaven]
   latin: [dua masura, dua e masoora, dua mathura, taslim, salam se pehle ki dua, durood ke baad ki dua, azab e qabr, jannah, jannat ki dua, jahannam]
 entries:
   - number: 55

@@ -4,7 +4,7 @@ title:
   en: Remembrances after the prayer
 topics: [prayer, daily]
 keywords:
-  ar: [أذكار بعد الصلاة, أذكار الصلاة, دبر كل صلاة, ختم الصلاة, ختام الصلاة, عقب الصلاة, بعد الفريضة, الصلاة المكتوبة, التسبيح بعد الصلاة, بعد الفجر والظهر والعصر والمغرب والعشاء]
+  ar: [أذكار بعد الصلاة, أذكار الصلاة, دبر كل صلاة, ختم الصلاة, ختام الصلاة, عقب الصلاة, بعد الفريضة, الصلاة المكتوبة, التسبيح بعد الصلاة, بعد الفجر والظهر والعصر والمغرب والعشاء, نماز کے بعد]
   en: [after prayer, after praying, finished praying, end of prayer, post prayer, obligatory prayer, five daily prayers, prayer beads]
   latin: [adhkar after salah, azkar baad salat, dhikr after fard, after salam, after namaz, namaz ke baad ki dua, farz namaz ke baad, tasbih, tasbeeh, after fajr dhuhr asr maghrib isha]
 entries:

@@ -4,7 +4,7 @@ title:
   en: Istikhara, the prayer for guidance
 topics: [prayer]
 keywords:
-  ar: [استخارة, أستخير, اتخاذ قرار, الحيرة, محتار, التردد, الاختيار بين أمرين, طلب الخيرة, المشورة]
+  ar: [استخارة, أستخير, اتخاذ قرار, الحيرة, محتار, التردد, الاختيار بين أمرين, طلب الخيرة, المشورة, قبل الخطوبة]
   en: [making a decision, deciding, choice, choosing, undecided, confused, seeking guidance, job offer, considering a proposal]
   latin: [istikhara, istikharah, istekhara, estekhara, salat al istikhara, salatul istikhara, istikhare ki dua, namaz e istikhara, faisla]
 entries:

@@ -4,7 +4,7 @@ title:
   en: Morning and evening remembrances
 topics: [daily]
 keywords:
-  ar: [أذكار الصبح, أذكار المساء, الورد اليومي, الأذكار اليومية, تحصين النفس, بداية اليوم, الشروق, الغروب, بعد العصر, الحفظ والحماية]
+  ar: [أذكار الصبح, أذكار المساء, الورد اليومي, الأذكار اليومية, تحصين النفس, بداية اليوم, الشروق, الغروب, بعد العصر, الحفظ والحماية, الصحة والعافية, صبح شام کے اذکار]
   en: [daily protection, start of the day, end of the day, daily routine, dawn, sunrise, sunset, afternoon, safety, well-being]
   latin: [adhkar sabah, azkar masa, athkar al sabah wal masa, morning adhkar, evening azkar, daily dhikr, daily zikr, subah sham ki dua, subah shaam ke azkar, wird, hifazat ki dua]
 entries:

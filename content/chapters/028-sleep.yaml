@@ -4,7 +4,7 @@ title:
   en: Remembrances before sleep
 topics: [daily]
 keywords:
-  ar: [دعاء النوم, قبل النوم, عند النوم, قبل ما أنام, وقت النوم, الفراش, السرير, المضجع, أذكار الليل, تحصين قبل النوم]
+  ar: [دعاء النوم, قبل النوم, عند النوم, قبل ما أنام, وقت النوم, الفراش, السرير, المضجع, أذكار الليل, تحصين قبل النوم, سونے کی دعا]
   en: [sleeping, going to sleep, bedtime, going to bed, before bed, lying down, falling asleep, night routine, protection at night, nap]
   latin: [adhkar nawm, azkar al noum, athkar al nom, sleep adhkar, sone ki dua, sote waqt ki dua, sone se pehle, raat ke azkar, neend]
 entries:

@@ -4,8 +4,8 @@ title:
   en: Worry and grief
 topics: [distress]
 keywords:
-  ar: [القلق, الاكتئاب, ضيق الصدر, الضيقة, الغم, التوتر, حزين, مهموم, زعلان, تفريج الهم, راحة البال, الكسل]
-  en: [anxiety, anxious, worried, sad, sadness, sorrow, depression, depressed, stress, overthinking, heartbroken, peace of mind]
+  ar: [القلق, الاكتئاب, ضيق الصدر, الضيقة, الغم, التوتر, حزين, مهموم, زعلان, تفريج الهم, راحة البال, الكسل, مخنوق, البكاء, پریشانی کی دعا]
+  en: [anxiety, anxious, worried, sad, sadness, sorrow, depression, depressed, stress, overthinking, heartbroken, peace of mind, crying]
   latin: [hamm, huzn, gham, pareshani ki dua, tension ki dua, udasi, fikr, bechaini, dil ka sukoon]
 entries:
   - number: 120

@@ -5,7 +5,7 @@ title:
 topics: [distress]
 keywords:
   ar: [الشك في الإيمان, الشكوك, الوسواس, الوسواس القهري, وسواس العقيدة, الشبهات, ضعف الإيمان, أفكار سيئة]
-  en: [doubt, doubting Allah, intrusive thoughts, bad thoughts, obsessive thoughts, whispers, weak faith, losing faith, belief]
+  en: [doubt, doubting Allah, intrusive thoughts, bad thoughts, obsessive thoughts, whispers, weak faith, losing faith, belief, ocd]
   latin: [waswas, waswasa, waswase ki dua, shakk, iman, imaan mein shak, bure khayalat]
 entries:
   - number: 133

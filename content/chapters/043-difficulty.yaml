@@ -4,7 +4,7 @@ title:
   en: When something is difficult
 topics: [distress]
 keywords:
-  ar: [تيسير الأمور, التيسير, تسهيل, أمر صعب, الامتحان, الاختبار, المذاكرة, الدراسة, مقابلة عمل, النجاح, التوفيق]
+  ar: [تيسير الأمور, التيسير, تسهيل, أمر صعب, الامتحان, الاختبار, المذاكرة, الدراسة, مقابلة عمل, النجاح, التوفيق, مقابلة وظيفة]
   en: [exam, test, studying, job interview, hard task, difficulty, ease, make it easy, struggling, success, work, presentation]
   latin: [taysir, tayseer, imtihan ki dua, mushkil kaam, asani ki dua, kamyabi ki dua, allahumma la sahla]
 entries:

@@ -4,9 +4,9 @@ title:
   en: When visiting someone who is ill
 topics: [sickness]
 keywords:
-  ar: [زيارة المريض, الشفاء, دعاء الشفاء, مرض, مستشفى, رقية المريض, عيان, تعبان, حمى, عملية]
-  en: [sick, sickness, illness, healing, cure, recovery, get well soon, hospital, patient, fever, surgery, health]
-  latin: [shifa, dua e shifa, marid, mareez, bimar ki dua, bimari, ayadat, bimar pursi, sehat, ruqyah]
+  ar: [زيارة المريض, الشفاء, دعاء الشفاء, مرض, مستشفى, رقية المريض, عيان, تعبان, حمى, عملية, حرارة وسخونة, بیمار کی عیادت]
+  en: [sick, sickness, illness, healing, cure, recovery, get well soon, hospital, patient, fever, surgery, health, serious illness, cancer]
+  latin: [shifa, dua e shifa, marid, mareez, bimar ki dua, bimari, ayadat, bimar pursi, sehat, ruqyah, bukhar]
 entries:
   - number: 147
     sources: [Bukhari 3616]

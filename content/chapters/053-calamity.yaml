@@ -5,7 +5,7 @@ title:
 topics: [distress, sickness]
 keywords:
   ar: [المصيبة, الاسترجاع, خبر وفاة, فقد عزيز, ابتلاء, خسارة, حادث, كارثة, الصبر]
-  en: [loss, tragedy, someone died, news of a death, bereavement, grief, disaster, accident, misfortune, miscarriage]
+  en: [loss, tragedy, someone died, news of a death, bereavement, grief, disaster, accident, misfortune, miscarriage, patience, lost something]
   latin: [musibah, musibat ki dua, istirja, inna lillahi, innalillah, inteqal ki khabar, nuqsan, sabr]
 entries:
   - number: 154

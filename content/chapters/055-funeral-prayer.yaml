@@ -4,7 +4,7 @@ title:
   en: For the dead in the funeral prayer
 topics: [sickness, prayer]
 keywords:
-  ar: [صلاة الجنازة, دعاء الجنازة, الصلاة على الميت, المتوفى, المتوفاة, الترحم على الميت, المرحوم, الموتى, وفاة]
+  ar: [صلاة الجنازة, دعاء الجنازة, الصلاة على الميت, المتوفى, المتوفاة, الترحم على الميت, المرحوم, الموتى, وفاة, نماز جنازہ]
   en: [funeral, deceased, death, someone who died, passed away, forgiveness for the dead, mercy for the dead, late father, late mother]
   latin: [janazah, janaza, salatul janazah, namaz e janaza, janaze ki dua, mayyit, mayyat ki dua, maghfirat ki dua, marhoom, jenazah]
 entries:

@@ -4,7 +4,7 @@ title:
   en: When visiting graves
 topics: [sickness]
 keywords:
-  ar: [المقبرة, المقابر, دخول المقبرة, السلام على الأموات, أهل القبور, زيارة قبر, الجبانة, البقيع]
+  ar: [المقبرة, المقابر, دخول المقبرة, السلام على الأموات, أهل القبور, زيارة قبر, الجبانة, البقيع, قبرستان]
   en: [cemetery, graveyard, grave, tomb, greeting the dead, burial ground]
   latin: [ziyarat al qubur, qabristan ki dua, kabristan, qabar, maqbara, ziarah kubur, baqi]
 entries:

@@ -4,7 +4,7 @@ title:
   en: When it rains
 topics: [nature]
 keywords:
-  ar: [دعاء المطر, نزول المطر, رؤية المطر, الأمطار, الغيث, تمطر, الشتاء]
+  ar: [دعاء المطر, نزول المطر, رؤية المطر, الأمطار, الغيث, تمطر, الشتاء, بارش کی دعا]
   en: [rain, raining, rainfall, rainy day, seeing rain, showers]
   latin: [matar, barish ki dua, baarish, barsat, hujan, sayyiban nafian]
 entries:

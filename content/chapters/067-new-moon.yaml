@@ -4,7 +4,7 @@ title:
   en: On seeing the new moon
 topics: [nature]
 keywords:
-  ar: [القمر, هلال رمضان, بداية الشهر, شهر جديد, دخول رمضان, هلال العيد, أول الشهر الهجري]
+  ar: [القمر, هلال رمضان, بداية الشهر, شهر جديد, دخول رمضان, هلال العيد, أول الشهر الهجري, چاند دیکھنے کی دعا]
   en: [crescent, moon sighting, new month, start of Ramadan, Eid moon, lunar month]
   latin: [hilal, chand dekhne ki dua, naya chand, chand raat, ruyat e hilal, ramzan ka chand]
 entries:

@@ -4,7 +4,7 @@ title:
   en: When breaking the fast
 topics: [food]
 keywords:
-  ar: [دعاء الإفطار, الفطور, رمضان, الصيام, الصوم, عند الفطر, فك الصيام]
+  ar: [دعاء الإفطار, الفطور, رمضان, الصيام, الصوم, عند الفطر, فك الصيام, روزہ کھولنے کی دعا]
   en: [break fast, fasting, Ramadan, opening the fast, end of the fast, sunset meal]
   latin: [iftar, iftari, iftaar, roza kholne ki dua, roza, ramzan, sawm, buka puasa]
 entries:

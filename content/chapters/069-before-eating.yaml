@@ -4,7 +4,7 @@ title:
   en: Before eating
 topics: [food]
 keywords:
-  ar: [الأكل, قبل الأكل, التسمية, نسيت البسملة, الغداء, وجبة, الشرب, شرب الحليب, اللبن]
+  ar: [الأكل, قبل الأكل, التسمية, نسيت البسملة, الغداء, وجبة, الشرب, شرب الحليب, اللبن, کھانے کی دعا]
   en: [food, meal, eat, before a meal, lunch, dinner, breakfast, drinking milk, forgot to say bismillah, grace]
   latin: [khana khane ki dua, khane se pehle ki dua, doodh peene ki dua, taam, akl, bismillah, sebelum makan]
 entries:

@@ -4,7 +4,7 @@ title:
   en: After eating
 topics: [food]
 keywords:
-  ar: [الأكل, بعد الأكل, بعد الطعام, الانتهاء من الأكل, الحمد على الطعام, الشبع, بعد الوجبة]
+  ar: [الأكل, بعد الأكل, بعد الطعام, الانتهاء من الأكل, الحمد على الطعام, الشبع, بعد الوجبة, کھانے کے بعد]
   en: [food, meal, after a meal, finished eating, thanks for food, after dinner, after lunch]
   latin: [khane ke baad ki dua, khana khane ke baad, baad al akl, taam, sesudah makan]
 entries:

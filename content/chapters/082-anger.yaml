@@ -4,7 +4,7 @@ title:
   en: When angry
 topics: [distress]
 keywords:
-  ar: [العصبية, غضبان, معصب, الزعل, الغيظ, الانفعال, نرفزة, تهدئة النفس]
+  ar: [العصبية, غضبان, معصب, الزعل, الغيظ, الانفعال, نرفزة, تهدئة النفس, غصہ]
   en: [anger, temper, rage, furious, calm down, annoyed, frustrated, mad]
   latin: [ghadab, gussa, gusse ki dua, ghussa, marah]
 entries:
