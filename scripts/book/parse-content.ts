@@ -47,7 +47,8 @@ export function parseContent(files: ContentFiles): { content: Content; faults: F
       const data = validate(document.toJS());
       if (data instanceof type.errors) {
         for (const error of data) {
-          faults.push({ file, location: findLocation(document, error.path), cause: error.message });
+          const cause = `${error.propString} ${error.message}`.trim();
+          faults.push({ file, location: findLocation(document, error.path), cause });
         }
         return [];
       }

@@ -1,5 +1,5 @@
 // Both scripts are respelt into one explicit spelling, which the later stages read: every long
-// vowel is written, every silent letter is marked, and hamzat al-wasl is ALEF_WASL.
+// vowel is written, silent letters are marked or dropped, and hamzat al-wasl is ALEF_WASL.
 import {
   ALEF_WASL,
   DAGGER_ALEF,
@@ -48,7 +48,7 @@ const SILENT_LETTERS = [
   createRule(`م${KASRA}ا(?=ئ)`, `$&${SILENT}`), // miʾah
   createRule(`${PARTICLES}أ${DAMMA}و(?=ل[${SHORT_VOWELS}](ئ|و$|ي$|ات))`, `$&${SILENT}`), // ulū
   createRule(`${SILENT}ل${FATHA}(?=ئ)`, `$&${DAGGER_ALEF}`), // ulāʾika
-  createRule(`م${SUKUN}ر[^${SHORT_VOWELS}]و$`, `$&${SILENT}`), // ʿAmr
+  createRule(`(?<=م${SUKUN}ر[^${SHORT_VOWELS}])و$`, ''), // ʿAmr
   createRule(`${PARTICLES}أ${FATHA}ن${FATHA}ا$`, `$&${SILENT_UNLESS_PAUSING}`), // ana
 ];
 
