@@ -1,4 +1,5 @@
 import type { CustomItem } from '@/domain/custom-items/custom-item';
+import type { Language } from '@/domain/language';
 import { stripDiacritics } from '@/domain/text/diacritics';
 
 import type { BookItem } from './book';
@@ -37,4 +38,16 @@ export function convertCustomItem({ id, text, repeat, title, source }: CustomIte
     meaning: null,
     transliteration: null,
   };
+}
+
+export function isCustomItem(item: Item): boolean {
+  return item.chapterId === null;
+}
+
+export function getItemText(item: Item, showDiacritics: boolean): string {
+  return showDiacritics ? item.textAr : item.textPlain;
+}
+
+export function getItemReference(item: Item, language: Language): string {
+  return language === 'ar' ? item.referenceAr : item.reference;
 }

@@ -1,0 +1,4 @@
+export interface PinnedChapter {
+  readonly chapterId: number;
+  readonly createdAt: number;
+}

@@ -1,0 +1,4 @@
+export interface Favourite {
+  readonly itemId: number;
+  readonly createdAt: number;
+}

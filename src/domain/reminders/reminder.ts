@@ -1,0 +1,31 @@
+import type { Prayer } from '@/domain/book/occasion';
+
+export const MAX_REMINDER_COUNT = 20;
+export const MAX_LABEL_LENGTH = 40;
+
+export interface PrayerAnchor {
+  readonly prayer: Prayer;
+  /** Negative for a time before the prayer. */
+  readonly offsetMinutes: number;
+}
+
+/** The fields that the reader edits. */
+export interface ReminderInput {
+  readonly label: string;
+  readonly hour: number;
+  readonly minute: number;
+  /** When set, `hour` and `minute` apply only on days without prayer times. */
+  readonly prayerAnchor: PrayerAnchor | null;
+  /** 1 is Sunday. */
+  readonly days: readonly number[];
+  readonly chapterId: number | null;
+  readonly opensPersonalSet: boolean;
+}
+
+export interface Reminder extends ReminderInput {
+  readonly id: string;
+  readonly createdAt: number;
+  readonly enabled: boolean;
+  readonly scheduledIds: readonly string[];
+  readonly status: 'scheduled' | 'off' | 'not_delivered';
+}
