@@ -1,0 +1,50 @@
+import type { RowChange } from '@/storage/connection';
+import type { RowKey } from '@/storage/table';
+import type { DatabaseDefinition } from '@/storage/watermelon/database-definition';
+
+interface JournalEntry {
+  readonly tableName: string;
+  readonly key: RowKey;
+  readonly row: object | null;
+}
+
+type JournalEntries = Readonly<Record<string, JournalEntry>>;
+
+/** The latest value of each row that IndexedDB lacks. localStorage is written synchronously. */
+export class Journal {
+  private readonly storageKey: string;
+  private entries: JournalEntries;
+
+  constructor(private readonly definition: DatabaseDefinition) {
+    this.storageKey = `${definition.name}.journal`;
+    this.entries = JSON.parse(localStorage.getItem(this.storageKey) ?? '{}') as JournalEntries;
+  }
+
+  getChanges(): RowChange[] {
+    return this.definition.tables.flatMap((table) =>
+      Object.values(this.entries)
+        .filter(({ tableName }) => tableName === table.name)
+        .map(({ key, row }) => ({ table, key, row })),
+    );
+  }
+
+  /** Returns false, and records nothing, when localStorage refuses the write. */
+  tryAppend(changes: readonly RowChange[]): boolean {
+    const entries = { ...this.entries };
+    for (const { table, key, row } of changes) {
+      entries[`${table.name}/${key}`] = { tableName: table.name, key, row };
+    }
+    try {
+      localStorage.setItem(this.storageKey, JSON.stringify(entries));
+    } catch {
+      return false;
+    }
+    this.entries = entries;
+    return true;
+  }
+
+  clear(): void {
+    localStorage.removeItem(this.storageKey);
+    this.entries = {};
+  }
+}
