@@ -1,0 +1,86 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from './button';
+import { Overlay } from './overlay';
+import { Text } from './text';
+import { createStyles } from './theme';
+import { RADIUS, SPACE } from './tokens';
+
+interface ConfirmProps {
+  readonly title: string;
+  readonly message?: string;
+  readonly confirmLabel: string;
+  readonly isDestructive?: boolean;
+  readonly onConfirm: () => void;
+  /** Called after either answer. */
+  readonly onClose: () => void;
+  readonly children?: ReactNode;
+}
+
+/** A yes-or-no question, open for as long as it is mounted. */
+export function Confirm({
+  title,
+  message,
+  confirmLabel,
+  isDestructive = false,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmProps): ReactElement {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const handleConfirm = (): void => {
+    onClose();
+    onConfirm();
+  };
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <View style={styles.frame}>
+        <ScrollView
+          style={styles.dialog}
+          contentContainerStyle={styles.content}
+          onAccessibilityEscape={onClose}
+        >
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {message !== undefined && <Text tone="muted">{message}</Text>}
+          {children}
+          <View style={styles.buttons}>
+            <Button variant="secondary" label={t`Cancel`} onPress={onClose} style={styles.button} />
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={handleConfirm}
+              style={styles.button}
+              testID="confirm-yes"
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.xl,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: SPACE.sm, padding: SPACE.xl },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md, marginTop: SPACE.lg },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: 100 },
+}));

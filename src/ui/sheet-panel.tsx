@@ -1,0 +1,99 @@
+import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useLingui } from '@lingui/react/macro';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, TextInput, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './icon-button';
+import { type InputComponent, InputComponentContext } from './input';
+import { Overlay } from './overlay';
+import { Text } from './text';
+import { createStyles } from './theme';
+import { COLUMN_STYLE, PAGE_MARGIN, RADIUS, SPACE } from './tokens';
+
+export interface SheetProps {
+  readonly title: string;
+  /** A request to close. The owner unmounts the sheet, or first asks about unsaved input. */
+  readonly onClose: () => void;
+  /** Fills the screen instead of fitting the content, for content whose height keeps changing. */
+  readonly isFullHeight?: boolean;
+  /** Disables swiping down, which cannot be cancelled once the sheet has slid away. */
+  readonly hasUnsavedInput?: boolean;
+  /** Has no horizontal padding, so that rows can span the sheet. */
+  readonly children: ReactNode;
+}
+
+// BottomSheetTextInput throws on blur in a browser.
+const SHEET_INPUT = {
+  Component: Platform.OS === 'web' ? TextInput : (BottomSheetTextInput as InputComponent),
+};
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const ANIMATION_CONFIG = { duration: 180 };
+
+export default function SheetPanel({
+  title,
+  onClose,
+  isFullHeight = false,
+  hasUnsavedInput = false,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <GestureHandlerRootView style={styles.column}>
+        <BottomSheet
+          // The defaults would present the whole sheet as one slider named "Bottom Sheet".
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={null}
+          style={styles.sheet}
+          topInset={insets.top + SPACE.xl}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isFullHeight}
+          enablePanDownToClose={!hasUnsavedInput}
+          enableOverDrag={false}
+          keyboardBlurBehavior="restore"
+          animationConfigs={ANIMATION_CONFIG}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.lg }}
+          >
+            <View style={styles.header}>
+              <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t`Close`} onPress={onClose} />
+            </View>
+            <InputComponentContext value={SHEET_INPUT}>{children}</InputComponentContext>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  column: { ...COLUMN_STYLE, flex: 1, pointerEvents: 'box-none' },
+  sheet: {
+    overflow: 'hidden',
+    borderTopStartRadius: RADIUS.sheet,
+    borderTopEndRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: PAGE_MARGIN,
+    paddingEnd: SPACE.sm,
+    paddingVertical: SPACE.sm,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,79 @@
+import { createContext, type ReactElement, use } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  Platform,
+  type TextStyle,
+} from 'react-native';
+
+import { type TextLanguage, useTheme } from './theme';
+import { TYPE_STYLES, type TextVariant } from './typography';
+
+export type Tone = 'ink' | 'muted' | 'accent' | 'danger' | 'onAccentFill';
+
+/** `start` and `end` follow the layout; `natural` is the side where the text's own language starts. */
+export type TextAlignment = 'start' | 'end' | 'center' | 'natural';
+
+export interface TextProps extends NativeTextProps {
+  readonly variant?: TextVariant;
+  readonly tone?: Tone;
+  readonly align?: TextAlignment;
+  /** Defaults to the interface's language. Selects the font, direction and screen reader voice. */
+  readonly language?: TextLanguage;
+}
+
+const ParentLanguageContext = createContext<TextLanguage | null>(null);
+
+function getTextAlign(
+  align: TextAlignment,
+  isTextRtl: boolean,
+  isLayoutRtl: boolean,
+): TextStyle['textAlign'] {
+  if (align === 'center') return 'center';
+  const isRight = { start: isLayoutRtl, end: !isLayoutRtl, natural: isTextRtl }[align];
+  // In an RTL layout, native Text swaps left and right. Browsers do not.
+  const isSwapped = isLayoutRtl && Platform.OS !== 'web';
+  return isRight === isSwapped ? 'left' : 'right';
+}
+
+/** Nested in another Text, it inherits whatever it does not set. Nest only around whole words. */
+export function Text({
+  variant,
+  tone,
+  align = 'start',
+  language,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const theme = useTheme();
+  const parentLanguage = use(ParentLanguageContext);
+  const textLanguage = language ?? parentLanguage ?? theme.language;
+  const typeStyles = TYPE_STYLES[textLanguage];
+
+  if (parentLanguage) {
+    const overrides = [
+      variant && typeStyles[variant],
+      tone && { color: theme.colors[tone] },
+      style,
+    ];
+    return <NativeText {...props} lang={language} style={overrides} />;
+  }
+
+  const isTextRtl = textLanguage === 'ar';
+  const paragraphStyle: TextStyle = {
+    color: theme.colors[tone ?? 'ink'],
+    textAlign: getTextAlign(align, isTextRtl, theme.isRtl),
+    writingDirection: isTextRtl ? 'rtl' : 'ltr',
+  };
+  return (
+    <ParentLanguageContext value={textLanguage}>
+      <NativeText
+        maxFontSizeMultiplier={2}
+        {...props}
+        lang={textLanguage}
+        accessibilityLanguage={textLanguage}
+        style={[typeStyles[variant ?? 'body'], paragraphStyle, style]}
+      />
+    </ParentLanguageContext>
+  );
+}
