@@ -10,6 +10,7 @@ module.exports = {
       include: ['<rootDir>/src/features/{name}/'],
     },
     { path: '<rootDir>/src/shell/catalogues/{locale}/shell', include: ['<rootDir>/src/shell/'] },
+    { path: '<rootDir>/src/shell/catalogues/{locale}/ui', include: ['<rootDir>/src/ui/'] },
   ],
   catalogsMergePath: '<rootDir>/src/shell/catalogues/compiled/{locale}',
   compileNamespace: 'ts',

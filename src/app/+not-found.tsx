@@ -1,0 +1,1 @@
+export { RedirectToIndex as default } from '@/features/common/redirect-to-index';

@@ -1,0 +1,14 @@
+import type { Ports } from '@/domain/ports/ports';
+
+import { createClock } from './clock';
+import { createDevice } from './device';
+import { createTapSound } from './tap-sound';
+import { playTick, vibrate } from './vibration';
+
+export function createPorts(): Ports {
+  return {
+    clock: createClock(),
+    device: createDevice(),
+    feedback: { vibrate, playTick, playTapSound: createTapSound() },
+  };
+}

@@ -1,0 +1,28 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+
+import { LANGUAGES } from '@/domain/language';
+import type { Device } from '@/domain/ports/device';
+
+import { subscribeToForeground } from './foreground';
+import { keepScreenAwake } from './keep-awake';
+import { setWindowAppearance } from './window-appearance';
+
+export function createDevice(): Device {
+  // The splash screen stays up until the reader's theme, fonts and direction are ready.
+  preventAutoHideAsync().catch(console.error);
+  let wakeLockCount = 0;
+  return {
+    getLanguage() {
+      const supportedLanguages = getLocales().flatMap(({ languageCode }) =>
+        LANGUAGES.filter((language) => language === languageCode),
+      );
+      return supportedLanguages[0] ?? 'en';
+    },
+    uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
+    subscribeToForeground,
+    keepScreenAwake: () => keepScreenAwake(`screen-${++wakeLockCount}`),
+    setWindowAppearance,
+    hideSplashScreen: hide,
+  };
+}

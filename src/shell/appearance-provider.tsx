@@ -1,0 +1,50 @@
+import { I18nProvider } from '@lingui/react';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+
+import type { Device } from '@/domain/ports/device';
+import type { Settings } from '@/domain/settings/settings';
+import { APP_NAME } from '@/features/common/names';
+import { DirectionRoot } from '@/ui/direction-root';
+import { createTheme, ThemeContext } from '@/ui/theme';
+
+import { createI18n } from './create-i18n';
+
+interface AppearanceProviderProps extends Pick<Settings, 'language' | 'theme'> {
+  readonly device: Device;
+  readonly children: ReactNode;
+}
+
+/** Applies the language, direction and colours, then reveals the app. */
+export function AppearanceProvider({
+  language,
+  theme: preference,
+  device,
+  children,
+}: AppearanceProviderProps): ReactElement {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = preference === 'system' ? systemScheme : preference;
+  const theme = useMemo(() => createTheme(scheme, language), [scheme, language]);
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const backgroundColor = theme.colors.paper;
+
+  useLayoutEffect(() => {
+    device.setWindowAppearance({
+      title: i18n._(APP_NAME),
+      language,
+      theme: preference,
+      backgroundColor,
+    });
+  }, [device, i18n, language, preference, backgroundColor]);
+  useEffect(() => device.hideSplashScreen(), [device]);
+
+  return (
+    <I18nProvider i18n={i18n}>
+      <ThemeContext value={theme}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <DirectionRoot style={{ backgroundColor }}>{children}</DirectionRoot>
+      </ThemeContext>
+    </I18nProvider>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ComponentType, ReactElement } from 'react';
+
+import { createObservable } from '@/domain/observable';
+import { useObservable } from '@/features/common/use-observable';
+import { type AppDependencies, Launcher } from '@/services/launcher';
+import { loadFonts } from '@/ui/fonts';
+
+import { AppearanceProvider } from './appearance-provider';
+import { LaunchedApp, type RouteContext } from './launched-app';
+import { UnexpectedFailure } from './unexpected-failure';
+
+/** Starts loading at once, without waiting for React, and returns the root component. */
+export function createApp(dependencies: AppDependencies, routes: RouteContext): ComponentType {
+  const { device } = dependencies.ports;
+  const launcher = new Launcher(dependencies);
+  const status = createObservable<'loading' | 'ready' | 'failed'>('loading');
+
+  const loadApp = (): void => {
+    const shouldTakeOver = launcher.current.get()?.databaseStatus === 'locked';
+    // The book is still readable in the system's fonts.
+    const fontsLoaded = loadFonts().catch(console.error);
+    Promise.all([launcher.launchApp({ shouldTakeOver }), fontsLoaded]).then(
+      () => status.set('ready'),
+      (error: unknown) => {
+        console.error(error);
+        status.set('failed');
+      },
+    );
+  };
+  loadApp();
+
+  return function App(): ReactElement | null {
+    const currentStatus = useObservable(status);
+    const launch = useObservable(launcher.current);
+    if (currentStatus === 'loading') return null;
+    if (launch) return <LaunchedApp launch={launch} routes={routes} onRetry={loadApp} />;
+    return (
+      <AppearanceProvider language={device.getLanguage()} theme="system" device={device}>
+        <UnexpectedFailure onRetry={loadApp} />
+      </AppearanceProvider>
+    );
+  };
+}

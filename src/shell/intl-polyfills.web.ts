@@ -1,0 +1,2 @@
+// Browsers have every Intl API that the app uses.
+export {};

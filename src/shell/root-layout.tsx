@@ -1,0 +1,42 @@
+import { DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/ui/theme';
+import { hideToast } from '@/ui/toast';
+import { ToastHost } from '@/ui/toast-host';
+import { useReducedMotion } from '@/ui/use-reduced-motion';
+
+import { renderInBoundary } from './screen-boundary';
+
+// Clears both the tab bar and a screen's bottom bar.
+const TOAST_OFFSET = 76;
+
+/** Puts the tabs below a screen that a link opened, so that Back leads to the Index. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function RootLayout(): ReactElement {
+  const { colors, scheme, isRtl } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.paper, card: colors.paper },
+    }),
+    [colors, scheme],
+  );
+  return (
+    <LocaleProvider direction={isRtl ? 'rtl' : 'ltr'}>
+      <ThemeProvider value={navigationTheme}>
+        <Stack
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+          screenLayout={renderInBoundary}
+          screenListeners={{ blur: hideToast }}
+        />
+      </ThemeProvider>
+      <ToastHost bottomOffset={insets.bottom + TOAST_OFFSET} />
+    </LocaleProvider>
+  );
+}

@@ -1,0 +1,83 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Settings from 'lucide-react-native/icons/settings';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { createStyles } from '@/ui/theme';
+import { COLUMN_STYLE, SPACE } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { ReadOnlyNotice } from './read-only-notice';
+
+const TABS = [
+  { routeName: 'index', icon: BookOpen, label: msg`Index` },
+  { routeName: 'favourites', icon: Star, label: msg`Favourites` },
+  { routeName: 'reminders', icon: Bell, label: msg`Reminders` },
+  { routeName: 'settings', icon: Settings, label: msg`Settings` },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { i18n } = useLingui();
+  const styles = useStyles();
+  const selectedRoute = state.routes[state.index];
+
+  const selectTab = (routeName: string): void => {
+    if (routeName !== selectedRoute?.name) return navigation.navigate(routeName);
+    // useScrollToTop listens for this event.
+    navigation.emit({ type: 'tabPress', target: selectedRoute.key, canPreventDefault: true });
+  };
+
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <ReadOnlyNotice />
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ routeName, icon, label }) => {
+          const isSelected = routeName === selectedRoute?.name;
+          const tone = isSelected ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => selectTab(routeName)}
+              style={styles.tab}
+              testID={`tab-${routeName}`}
+            >
+              {isSelected && <View style={styles.indicator} />}
+              <Icon icon={icon} tone={tone} />
+              <Text variant="caption" tone={tone} align="center" maxFontSizeMultiplier={1.15}>
+                {i18n._(label)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.paper },
+  tabs: { ...COLUMN_STYLE, flexDirection: 'row' },
+  tab: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: SPACE.xs,
+  },
+  indicator: {
+    position: 'absolute',
+    top: -1,
+    width: 40,
+    height: 3,
+    backgroundColor: colors.accent,
+  },
+}));

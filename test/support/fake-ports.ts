@@ -1,0 +1,59 @@
+import type { Language } from '@/domain/language';
+import type { Clock } from '@/domain/ports/clock';
+import type { Device } from '@/domain/ports/device';
+import type { Feedback } from '@/domain/ports/feedback';
+
+export class FakeClock implements Clock {
+  now = Date.parse('2027-01-08T08:00:00Z');
+  timeZone = 'Europe/London';
+
+  getNow = () => this.now;
+  getTimeZone = () => this.timeZone;
+
+  setTime(isoTime: string) {
+    this.now = Date.parse(isoTime);
+  }
+}
+
+export class FakeDevice implements Device {
+  language: Language = 'en';
+  wakeLockCount = 0;
+  private readonly foregroundListeners = new Set<() => void>();
+
+  getLanguage = () => this.language;
+  uses24HourClock = () => true;
+  setWindowAppearance() {}
+  hideSplashScreen() {}
+
+  subscribeToForeground(listener: () => void) {
+    this.foregroundListeners.add(listener);
+    return () => void this.foregroundListeners.delete(listener);
+  }
+
+  keepScreenAwake() {
+    this.wakeLockCount += 1;
+    return () => void (this.wakeLockCount -= 1);
+  }
+
+  returnToForeground() {
+    this.foregroundListeners.forEach((listener) => listener());
+  }
+}
+
+export class FakeFeedback implements Feedback {
+  vibrationPulses: number[] = [];
+  tickCount = 0;
+  soundCount = 0;
+
+  vibrate = (pulseCount: number) => void this.vibrationPulses.push(pulseCount);
+  playTick = () => void (this.tickCount += 1);
+  playTapSound = () => void (this.soundCount += 1);
+}
+
+export function createFakePorts() {
+  return {
+    clock: new FakeClock(),
+    device: new FakeDevice(),
+    feedback: new FakeFeedback(),
+  };
+}
