@@ -1,23 +1,45 @@
 import type { Item } from '@/domain/book/item';
 import { combineObservables, deriveObservable, type Observable } from '@/domain/observable';
+import { type PersonalSetEntry, sortEntries } from '@/domain/personal-set/personal-set';
 import { personalSetTable } from '@/storage/reader-tables';
 import type { Store } from '@/storage/store';
 
 import type { LibraryService } from './library-service';
 
 export class PersonalSetService {
+  readonly byItemId: Observable<ReadonlyMap<number, PersonalSetEntry>>;
   /** In the reader's order, each with the reader's count as its `repeat`. */
   readonly items: Observable<readonly Item[]>;
 
-  constructor(store: Store, library: LibraryService) {
-    const sources = combineObservables(store.observeTable(personalSetTable), library.customItems);
+  constructor(
+    private readonly store: Store,
+    library: LibraryService,
+  ) {
+    this.byItemId = store.observeTable(personalSetTable);
+    const sources = combineObservables(this.byItemId, library.customItems);
     this.items = deriveObservable(sources, ([entries]) =>
-      [...entries.values()]
-        .sort((a, b) => a.position - b.position)
-        .flatMap(({ itemId, repeat }) => {
-          const item = library.getItem(itemId);
-          return item ? { ...item, repeat } : [];
-        }),
+      sortEntries(entries.values()).flatMap(({ itemId, repeat }) => {
+        const item = library.getItem(itemId);
+        return item ? { ...item, repeat } : [];
+      }),
     );
+  }
+
+  /** Appends `item` with its own count. Does nothing if the set already has it. */
+  addItem({ id: itemId, repeat }: Item): Promise<void> {
+    return this.store.write((transaction) => {
+      if (transaction.get(personalSetTable, itemId)) return;
+      const positions = transaction.getAll(personalSetTable).map(({ position }) => position + 1);
+      transaction.put(personalSetTable, { itemId, position: Math.max(0, ...positions), repeat });
+    });
+  }
+
+  /** Resolves with the removed entry. */
+  removeItem(itemId: number): Promise<PersonalSetEntry | undefined> {
+    return this.store.write((transaction) => {
+      const entry = transaction.get(personalSetTable, itemId);
+      transaction.remove(personalSetTable, itemId);
+      return entry;
+    });
   }
 }

@@ -4,3 +4,7 @@ export interface PersonalSetEntry {
   readonly position: number;
   readonly repeat: number;
 }
+
+export function sortEntries(entries: Iterable<PersonalSetEntry>): PersonalSetEntry[] {
+  return [...entries].sort((a, b) => a.position - b.position);
+}
