@@ -6,7 +6,7 @@ export const MAX_CITY_RESULTS = 20;
 type CityPredicate = (city: City) => boolean;
 
 /**
- * Ranks whole words first, then name prefixes, then prefixes of a later word, then queries that
+ * Ranks whole names first, then name prefixes, then prefixes of a later word, then queries that
  * name a country or region. Within a rank, the order of `cities` is kept.
  */
 export function searchCities(cities: readonly City[], query: string): readonly City[] {
@@ -17,7 +17,7 @@ export function searchCities(cities: readonly City[], query: string): readonly C
   const words = normalizedQuery.split(' ');
   const withOptionalSpaces = [...words.join('')].join(' ?');
   const namePatterns = [
-    new RegExp(`(?:^|,)${withOptionalSpaces}(?:[, ]|$)`),
+    new RegExp(`(?:^|,)${withOptionalSpaces}(?:,|$)`),
     new RegExp(`(?:^|,)${withOptionalSpaces}`),
     new RegExp(` ${withOptionalSpaces}`),
   ];
