@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './text';
@@ -10,6 +10,8 @@ export interface Option<Value> {
   readonly value: Value;
   readonly label: string;
   readonly language?: TextLanguage;
+  /** Shown below the label. */
+  readonly illustration?: ReactNode;
 }
 
 interface SegmentedProps<Value> {
@@ -48,6 +50,7 @@ export function Segmented<Value extends string>({
             >
               {option.label}
             </Text>
+            {option.illustration}
           </Touchable>
         );
       })}
@@ -68,6 +71,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: 'transparent',

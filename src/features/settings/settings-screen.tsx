@@ -1,0 +1,36 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, useScrollToTop } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactElement, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { Screen } from '@/features/common/screen';
+import { Page } from '@/ui/page';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+
+import { CounterSection } from './counter-section';
+import { LanguageSection } from './language-section';
+import { PracticeSection } from './practice-section';
+import { TextSection } from './text-section';
+import { ThemeSection } from './theme-section';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useLingui();
+  const pageRef = useRef<ScrollView>(null);
+  useScrollToTop(pageRef);
+  return (
+    <Screen kind="tab" title={t`Settings`}>
+      <Page ref={pageRef}>
+        <TextSection />
+        <CounterSection />
+        <ThemeSection />
+        <LanguageSection />
+        <PracticeSection />
+        <Section title={t`The app`}>
+          <Row icon={Info} title={t`About`} onPress={() => router.push('/about')} />
+        </Section>
+      </Page>
+    </Screen>
+  );
+}
