@@ -23,7 +23,10 @@ entries:
         text: >-
           لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ، لَهُ الْمُلْكُ وَلَهُ الْحَمْدُ، وَهُوَ عَلَى كُلِّ شَيْءٍ قَدِيرٌ، سُبْحَانَ اللَّهِ، وَالْحَمْدُ لِلَّهِ، وَلَا إِلَهَ إِلَّا اللَّهُ، وَاللَّهُ أَكْبَرُ، وَلَا حَوْلَ وَلَا قُوَّةَ إِلَّا بِاللَّهِ الْعَلِيِّ الْعَظِيمِ، رَبِّ اغْفِرْ لِي.
         meaning: >-
-          There is no god but Allah, alone, with no partner. His is the dominion and His is the praise, and He has power over all things. Glory be to Allah, all praise is for Allah, there is no god but Allah, and Allah is the Greatest. There is no power and no strength except through Allah, the Most High, the Magnificent. My Lord, forgive me.
+          There is no god but Allah alone, with no partner. His is the dominion and His is the
+          praise, and He has power over all things. Glory be to Allah, all praise is for Allah,
+          there is no god but Allah, and Allah is the Greatest. There is no power and no strength
+          except through Allah, the Most High, the Magnificent. My Lord, forgive me.
         note:
           ar: يقوله إذا استيقظ من الليل.
           en: Said on waking during the night.

@@ -16,7 +16,8 @@ entries:
         text: >-
           أَشْهَدُ أَنْ لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ، وَأَشْهَدُ أَنَّ مُحَمَّدًا عَبْدُهُ وَرَسُولُهُ.
         meaning: >-
-          I bear witness that there is no god but Allah, alone, with no partner, and I bear witness that Muhammad is His servant and His Messenger.
+          I bear witness that there is no god but Allah alone, with no partner, and I bear witness
+          that Muhammad is His servant and His Messenger.
   - number: 14
     sources: [Tirmidhi 55]
     items:

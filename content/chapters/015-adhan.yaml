@@ -26,7 +26,9 @@ entries:
         text: >-
           وَأَنَا أَشْهَدُ أَنْ لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ، وَأَنَّ مُحَمَّدًا عَبْدُهُ وَرَسُولُهُ، رَضِيتُ بِاللَّهِ رَبًّا، وَبِمُحَمَّدٍ رَسُولًا، وَبِالْإِسْلَامِ دِينًا.
         meaning: >-
-          I too bear witness that there is no god but Allah, alone, with no partner, and that Muhammad is His servant and His Messenger. I am content with Allah as Lord, with Muhammad as Messenger and with Islam as religion.
+          I too bear witness that there is no god but Allah alone, with no partner, and that
+          Muhammad is His servant and His Messenger. I am content with Allah as my Lord, with
+          Muhammad as my Messenger, and with Islam as my religion.
         note:
           ar: يقول ذلك عقب تشهد المؤذن.
           en: Said just after the muezzin calls out the testimony of faith.

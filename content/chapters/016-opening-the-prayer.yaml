@@ -36,7 +36,17 @@ entries:
         text: >-
           وَجَّهْتُ وَجْهِيَ لِلَّذِي فَطَرَ السَّمَاوَاتِ وَالْأَرْضَ حَنِيفًا وَمَا أَنَا مِنَ الْمُشْرِكِينَ، إِنَّ صَلَاتِي وَنُسُكِي وَمَحْيَايَ وَمَمَاتِي لِلَّهِ رَبِّ الْعَالَمِينَ، لَا شَرِيكَ لَهُ، وَبِذَلِكَ أُمِرْتُ وَأَنَا مِنَ الْمُسْلِمِينَ. اللَّهُمَّ أَنْتَ الْمَلِكُ لَا إِلَهَ إِلَّا أَنْتَ، أَنْتَ رَبِّي وَأَنَا عَبْدُكَ، ظَلَمْتُ نَفْسِي وَاعْتَرَفْتُ بِذَنْبِي، فَاغْفِرْ لِي ذُنُوبِي جَمِيعًا، إِنَّهُ لَا يَغْفِرُ الذُّنُوبَ إِلَّا أَنْتَ، وَاهْدِنِي لِأَحْسَنِ الْأَخْلَاقِ، لَا يَهْدِي لِأَحْسَنِهَا إِلَّا أَنْتَ، وَاصْرِفْ عَنِّي سَيِّئَهَا، لَا يَصْرِفُ عَنِّي سَيِّئَهَا إِلَّا أَنْتَ، لَبَّيْكَ وَسَعْدَيْكَ، وَالْخَيْرُ كُلُّهُ بِيَدَيْكَ، وَالشَّرُّ لَيْسَ إِلَيْكَ، أَنَا بِكَ وَإِلَيْكَ، تَبَارَكْتَ وَتَعَالَيْتَ، أَسْتَغْفِرُكَ وَأَتُوبُ إِلَيْكَ.
         meaning: >-
-          I have turned my face to the One who brought the heavens and the earth into being, devoted to Him alone, and I am not one of those who give Him partners. Truly, my prayer, my rites, my living and my dying are for Allah, Lord of the worlds, who has no partner. This is what I have been commanded, and I am one of the Muslims. O Allah, You are the King; there is no god but You. You are my Lord and I am Your servant. I have wronged myself and I admit my sin, so forgive me all my sins, for no one forgives sins but You. Guide me to the best traits of character, for no one guides to the best of them but You; and turn the bad ones away from me, for no one turns the bad ones away from me but You. Here I am at Your call, ever ready to serve You. All good is in Your two hands, and evil is not ascribed to You. I exist through You, and to You I return. You are blessed and exalted. I ask Your forgiveness and turn to You in repentance.
+          I have turned my face to the One who brought the heavens and the earth into being,
+          upright in faith, and I am not one of those who set up partners with Him. Truly, my
+          prayer, my rites, my living and my dying are for Allah, Lord of the worlds, who has no
+          partner. This is what I have been commanded, and I am one of the Muslims. O Allah, You
+          are the King; there is no god but You. You are my Lord and I am Your servant. I have
+          wronged myself and I admit my sin, so forgive me all my sins, for no one forgives sins
+          but You. Guide me to the best traits of character, for no one guides to the best of them
+          but You; and turn the bad ones away from me, for no one turns the bad ones away from me
+          but You. Here I am at Your call, ever ready to serve You. All good is in Your two hands,
+          and evil is not ascribed to You. I exist through You, and to You I return. You are
+          blessed and exalted. I ask Your forgiveness and turn to You in repentance.
   - number: 30
     sources: [Muslim 770]
     items:
@@ -45,7 +55,10 @@ entries:
         text: >-
           اللَّهُمَّ رَبَّ جِبْرَائِيلَ وَمِيكَائِيلَ وَإِسْرَافِيلَ، فَاطِرَ السَّمَاوَاتِ وَالْأَرْضِ، عَالِمَ الْغَيْبِ وَالشَّهَادَةِ، أَنْتَ تَحْكُمُ بَيْنَ عِبَادِكَ فِيمَا كَانُوا فِيهِ يَخْتَلِفُونَ، اهْدِنِي لِمَا اخْتُلِفَ فِيهِ مِنَ الْحَقِّ بِإِذْنِكَ، إِنَّكَ تَهْدِي مَنْ تَشَاءُ إِلَى صِرَاطٍ مُسْتَقِيمٍ.
         meaning: >-
-          O Allah, Lord of Gabriel, Michael and Israfil, Originator of the heavens and the earth, Knower of the unseen and the seen, You judge between Your servants in the matters over which they used to differ. By Your leave, guide me to the truth over which people have differed. Truly, You guide whom You will to a straight path.
+          O Allah, Lord of Jibril, Mika’il and Israfil, Originator of the heavens and the earth,
+          Knower of the unseen and the seen, You judge between Your servants in the matters over
+          which they used to differ. By Your leave, guide me to the truth over which people have
+          differed. Truly, You guide whom You will to a straight path.
   - number: 31
     sources: [Abu Dawud 764, Ibn Majah 807]
     items:

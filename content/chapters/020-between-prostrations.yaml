@@ -23,4 +23,5 @@ entries:
         text: >-
           اللَّهُمَّ اغْفِرْ لِي، وَارْحَمْنِي، وَاهْدِنِي، وَاجْبُرْنِي، وَعَافِنِي، وَارْزُقْنِي، وَارْفَعْنِي.
         meaning: >-
-          O Allah, forgive me, have mercy on me, guide me, make me whole, keep me well, provide for me and raise me up.
+          O Allah, forgive me, have mercy on me, guide me, make me whole, grant me well-being,
+          provide for me and raise me up.

@@ -28,4 +28,6 @@ entries:
         text: >-
           اللَّهُمَّ اكْتُبْ لِي بِهَا عِنْدَكَ أَجْرًا، وَضَعْ عَنِّي بِهَا وِزْرًا، وَاجْعَلْهَا لِي عِنْدَكَ ذُخْرًا، وَتَقَبَّلْهَا مِنِّي كَمَا تَقَبَّلْتَهَا مِنْ عَبْدِكَ دَاوُدَ.
         meaning: >-
-          O Allah, for this prostration record a reward for me with You, and by it lift a burden of sin from me. Keep it in store for me with You, and accept it from me as You accepted it from Your servant David.
+          O Allah, for this prostration record a reward for me with You, and by it lift a burden
+          of sin from me. Keep it in store for me with You, and accept it from me as You accepted
+          it from Your servant Dawud.

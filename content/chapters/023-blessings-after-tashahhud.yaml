@@ -18,7 +18,10 @@ entries:
         text: >-
           اللَّهُمَّ صَلِّ عَلَى مُحَمَّدٍ وَعَلَى آلِ مُحَمَّدٍ، كَمَا صَلَّيْتَ عَلَى إِبْرَاهِيمَ وَعَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ، اللَّهُمَّ بَارِكْ عَلَى مُحَمَّدٍ وَعَلَى آلِ مُحَمَّدٍ، كَمَا بَارَكْتَ عَلَى إِبْرَاهِيمَ وَعَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ.
         meaning: >-
-          O Allah, bestow Your grace on Muhammad and on the family of Muhammad, as You bestowed Your grace on Abraham and on the family of Abraham. Truly, You are Praiseworthy and Glorious. O Allah, bless Muhammad and the family of Muhammad, as You blessed Abraham and the family of Abraham. Truly, You are Praiseworthy and Glorious.
+          O Allah, bestow Your grace on Muhammad and on the family of Muhammad, as You bestowed
+          Your grace on Ibrahim and on the family of Ibrahim. Truly, You are Praiseworthy and
+          Glorious. O Allah, bless Muhammad and the family of Muhammad, as You blessed Ibrahim and
+          the family of Ibrahim. Truly, You are Praiseworthy and Glorious.
   - number: 54
     sources: [Bukhari 3369, Muslim 407]
     items:
@@ -27,4 +30,6 @@ entries:
         text: >-
           اللَّهُمَّ صَلِّ عَلَى مُحَمَّدٍ وَعَلَى أَزْوَاجِهِ وَذُرِّيَّتِهِ، كَمَا صَلَّيْتَ عَلَى آلِ إِبْرَاهِيمَ، وَبَارِكْ عَلَى مُحَمَّدٍ وَعَلَى أَزْوَاجِهِ وَذُرِّيَّتِهِ، كَمَا بَارَكْتَ عَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ.
         meaning: >-
-          O Allah, bestow Your grace on Muhammad and on his wives and descendants, as You bestowed Your grace on the family of Abraham; and bless Muhammad and his wives and descendants, as You blessed the family of Abraham. Truly, You are Praiseworthy and Glorious.
+          O Allah, bestow Your grace on Muhammad and on his wives and descendants, as You bestowed
+          Your grace on the family of Ibrahim; and bless Muhammad and his wives and descendants,
+          as You blessed the family of Ibrahim. Truly, You are Praiseworthy and Glorious.

@@ -81,7 +81,9 @@ entries:
         text: >-
           اللَّهُمَّ إِنِّي أَسْأَلُكَ يَا أَللَّهُ بِأَنَّكَ الْوَاحِدُ الْأَحَدُ الصَّمَدُ، الَّذِي لَمْ يَلِدْ وَلَمْ يُولَدْ، وَلَمْ يَكُنْ لَهُ كُفُوًا أَحَدٌ، أَنْ تَغْفِرَ لِي ذُنُوبِي، إِنَّكَ أَنْتَ الْغَفُورُ الرَّحِيمُ.
         meaning: >-
-          O Allah, I ask You, O Allah, since You are the One, the Only, the Self-Sufficient on whom all depend, who has not begotten and was not begotten, and to whom no one is equal, to forgive me my sins. Truly, You are the Most Forgiving, the Most Merciful.
+          O Allah, I ask You, O Allah, since You are the One, the Only, who needs no one and whom
+          all need, who has fathered no one and was not born, and to whom no one is equal, to
+          forgive me my sins. Truly, You are the Most Forgiving, the Most Merciful.
   - number: 64
     sources: [Abu Dawud 1495, Nasa'i 1300]
     items:
@@ -90,7 +92,10 @@ entries:
         text: >-
           اللَّهُمَّ إِنِّي أَسْأَلُكَ بِأَنَّ لَكَ الْحَمْدَ، لَا إِلَهَ إِلَّا أَنْتَ وَحْدَكَ لَا شَرِيكَ لَكَ، الْمَنَّانُ، يَا بَدِيعَ السَّمَاوَاتِ وَالْأَرْضِ، يَا ذَا الْجَلَالِ وَالْإِكْرَامِ، يَا حَيُّ يَا قَيُّومُ، إِنِّي أَسْأَلُكَ الْجَنَّةَ، وَأَعُوذُ بِكَ مِنَ النَّارِ.
         meaning: >-
-          O Allah, I ask You, since all praise is Yours and there is no god but You, alone, with no partner, the Bountiful Giver. O Originator of the heavens and the earth, O Possessor of majesty and honour, O Ever-Living, O Sustainer of all, I ask You for Paradise, and I seek refuge in You from the Fire.
+          O Allah, I ask You, since all praise is Yours and there is no god but You alone, with no
+          partner, the Bountiful Giver. O Originator of the heavens and the earth, O Possessor of
+          majesty and honour, O Ever-Living, O Sustainer of all, I ask You for Paradise, and I
+          seek refuge in You from the Fire.
   - number: 65
     sources: [Abu Dawud 1493, Tirmidhi 3475]
     items:
@@ -99,4 +104,6 @@ entries:
         text: >-
           اللَّهُمَّ إِنِّي أَسْأَلُكَ بِأَنِّي أَشْهَدُ أَنَّكَ أَنْتَ اللَّهُ لَا إِلَهَ إِلَّا أَنْتَ، الْأَحَدُ الصَّمَدُ، الَّذِي لَمْ يَلِدْ وَلَمْ يُولَدْ، وَلَمْ يَكُنْ لَهُ كُفُوًا أَحَدٌ.
         meaning: >-
-          O Allah, I ask You, since I bear witness that You are Allah, there is no god but You, the Only, the Self-Sufficient on whom all depend, who has not begotten and was not begotten, and to whom no one is equal.
+          O Allah, I ask You, since I bear witness that You are Allah, there is no god but You,
+          the Only, who needs no one and whom all need, who has fathered no one and was not born,
+          and to whom no one is equal.

@@ -36,7 +36,8 @@ entries:
         text: >-
           اللَّهُمَّ لَا مَانِعَ لِمَا أَعْطَيْتَ، وَلَا مُعْطِيَ لِمَا مَنَعْتَ، وَلَا يَنْفَعُ ذَا الْجَدِّ مِنْكَ الْجَدُّ.
         meaning: >-
-          O Allah, no one can withhold what You give, no one can give what You withhold, and the fortune of the fortunate is of no avail against You.
+          O Allah, no one can withhold what You give, no one can give what You withhold, and no
+          one’s fortune can avail them against You.
   - number: 68
     sources: [Muslim 594]
     items:

@@ -269,7 +269,9 @@ entries:
           en: It may be said just once when you lack the energy.
         virtue:
           ar: من قالها عشر مرات كان كمن أعتق أربعة أنفس من ولد إسماعيل.
-          en: Whoever says it ten times is like one who has freed four of Ismail’s descendants from slavery.
+          en: >-
+            Whoever says it ten times is like someone who has freed four of Isma’il’s descendants
+            from slavery.
   - number: 93
     sources: [Bukhari 3293, Muslim 2691]
     items:

@@ -24,7 +24,9 @@ entries:
         text: >-
           اللَّهُمَّ إِنِّي أَعُوذُ بِرِضَاكَ مِنْ سَخَطِكَ، وَبِمُعَافَاتِكَ مِنْ عُقُوبَتِكَ، وَأَعُوذُ بِكَ مِنْكَ، لَا أُحْصِي ثَنَاءً عَلَيْكَ، أَنْتَ كَمَا أَثْنَيْتَ عَلَى نَفْسِكَ.
         meaning: >-
-          O Allah, I seek refuge in Your pleasure from Your anger, and in Your pardon from Your punishment, and I seek refuge in You from You. I cannot praise You in full; You are as You have praised Yourself.
+          O Allah, I seek refuge in Your pleasure from Your anger, and in Your pardon from Your
+          punishment, and I seek refuge in You from You. I can never praise You in full; You are
+          as You have praised Yourself.
   - number: 118
     sources: [Bayhaqi 2/211]
     uncheckedSources: [Bayhaqi 2/211]

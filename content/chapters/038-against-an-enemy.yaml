@@ -15,4 +15,5 @@ entries:
         text: >-
           اللَّهُمَّ مُنْزِلَ الْكِتَابِ، سَرِيعَ الْحِسَابِ، اهْزِمِ الْأَحْزَابَ، اللَّهُمَّ اهْزِمْهُمْ وَزَلْزِلْهُمْ.
         meaning: >-
-          O Allah, Revealer of the Book, Swift in reckoning, defeat the confederates. O Allah, defeat them and shake them.
+          O Allah, Revealer of the Book, Swift in reckoning, defeat the allied armies. O Allah,
+          defeat them and shake them.

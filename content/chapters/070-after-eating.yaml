@@ -15,7 +15,7 @@ entries:
         text: >-
           الْحَمْدُ لِلَّهِ الَّذِي أَطْعَمَنِي هَذَا وَرَزَقَنِيهِ، مِنْ غَيْرِ حَوْلٍ مِنِّي وَلَا قُوَّةٍ.
         meaning: >-
-          All praise is for Allah, who fed me this and provided it for me without any power or
+          All praise is for Allah, who fed me this and provided it for me through no power or
           strength of my own.
   - number: 181
     sources: [Bukhari 5458, Tirmidhi 3456]
@@ -24,5 +24,5 @@ entries:
         text: >-
           الْحَمْدُ لِلَّهِ حَمْدًا كَثِيرًا طَيِّبًا مُبَارَكًا فِيهِ، غَيْرَ مَكْفِيٍّ وَلَا مُوَدَّعٍ، وَلَا مُسْتَغْنًى عَنْهُ رَبَّنَا.
         meaning: >-
-          All praise is for Allah: praise that is plentiful, good and blessed, that is never enough,
-          never given up and never to be done without, our Lord.
+          All praise is for Allah: praise that is plentiful, good and full of blessing, that is
+          never enough, never given up and never to be done without, our Lord.

@@ -17,5 +17,5 @@ entries:
         text: >-
           سُبْحَانَكَ اللَّهُمَّ وَبِحَمْدِكَ، أَشْهَدُ أَنْ لَا إِلَهَ إِلَّا أَنْتَ، أَسْتَغْفِرُكَ وَأَتُوبُ إِلَيْكَ.
         meaning: >-
-          Glory and praise be to You, O Allah. I bear witness that there is no god but You. I seek
+          Glory and praise be to You, O Allah. I bear witness that there is no god but You. I ask
           Your forgiveness and turn to You in repentance.

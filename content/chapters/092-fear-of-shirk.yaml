@@ -15,5 +15,5 @@ entries:
         text: >-
           اللَّهُمَّ إِنِّي أَعُوذُ بِكَ أَنْ أُشْرِكَ بِكَ وَأَنَا أَعْلَمُ، وَأَسْتَغْفِرُكَ لِمَا لَا أَعْلَمُ.
         meaning: >-
-          O Allah, I seek refuge in You from knowingly associating partners with You, and I seek
+          O Allah, I seek refuge in You from knowingly associating partners with You, and I ask
           Your forgiveness for what I do not know.

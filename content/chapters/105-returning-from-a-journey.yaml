@@ -31,8 +31,8 @@ entries:
         meaning: >-
           There is no god but Allah alone, with no partner. His is the dominion and His is the
           praise, and He has power over all things. We are returning, repenting, worshipping, and
-          praising our Lord. Allah kept His promise, gave victory to His servant, and defeated the
-          allied armies alone.
+          praising our Lord. Allah kept His promise, gave victory to His servant, and He alone
+          defeated the allied armies.
         note:
           ar: يقوله بعد التكبير.
           en: Said after “Allah is the Greatest”.

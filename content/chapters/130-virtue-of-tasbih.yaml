@@ -141,7 +141,7 @@ entries:
           لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ، اللَّهُ أَكْبَرُ كَبِيرًا، وَالْحَمْدُ لِلَّهِ كَثِيرًا، سُبْحَانَ اللَّهِ
           رَبِّ الْعَالَمِينَ، لَا حَوْلَ وَلَا قُوَّةَ إِلَّا بِاللَّهِ الْعَزِيزِ الْحَكِيمِ.
         meaning: >-
-          There is no god but Allah alone, with no partner. Allah is the Greatest, truly great.
+          There is no god but Allah alone, with no partner. Allah is the Greatest, great indeed.
           All praise is for Allah, in abundance. Glory be to Allah, Lord of the worlds. There is
           no power and no strength except through Allah, the Almighty, the All-Wise.
         note:
