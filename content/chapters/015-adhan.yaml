@@ -51,7 +51,9 @@ entries:
         text: >-
           اللَّهُمَّ رَبَّ هَذِهِ الدَّعْوَةِ التَّامَّةِ، وَالصَّلَاةِ الْقَائِمَةِ، آتِ مُحَمَّدًا الْوَسِيلَةَ وَالْفَضِيلَةَ، وَابْعَثْهُ مَقَامًا مَحْمُودًا الَّذِي وَعَدْتَهُ، إِنَّكَ لَا تُخْلِفُ الْمِيعَادَ.
         meaning: >-
-          O Allah, Lord of this perfect call and of the prayer about to be held, give Muhammad al-Wasilah (the highest station in Paradise) and surpassing rank, and raise him to the praised standing that You have promised him. Truly, You do not break Your promise.
+          O Allah, Lord of this perfect call and of the prayer about to be held, give Muhammad
+          al-Wasilah (a station in Paradise) and surpassing rank, and raise him to the praised
+          standing that You have promised him. Truly, You do not break Your promise.
         note:
           ar: يقوله بعد الأذان. والجملة الأخيرة من رواية البيهقي.
           en: Said after the adhan. The last sentence is from al-Bayhaqi’s narration.

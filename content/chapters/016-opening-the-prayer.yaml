@@ -91,7 +91,14 @@ entries:
         text: >-
           أَعُوذُ بِاللَّهِ مِنَ الشَّيْطَانِ، مِنْ نَفْخِهِ وَنَفْثِهِ وَهَمْزِهِ.
         meaning: >-
-          I seek refuge in Allah from Satan: from his puffing (pride), his spitting (poetry) and his prodding (madness).
+          I seek refuge in Allah from Satan: from his puffing, his spitting and his prodding.
+        note:
+          ar: >-
+            الجزء الأخير من استفتاح واحد من أربعة أجزاء. وفي رواية أبي داود أن نفخه الكبر، ونفثه
+            الشعر، وهمزه الموتة، وهي الجنون.
+          en: >-
+            The last of four parts that make one opening. Abu Dawud’s narration explains Satan’s
+            puffing as pride, his spitting as poetry and his prodding as madness.
   - number: 32
     sources: [Bukhari 1120, Muslim 769]
     items:

@@ -25,6 +25,9 @@ entries:
             Jabir ibn Abdullah (may Allah be pleased with him and his father) said: Allah’s Messenger (peace and blessings be upon him) used to teach us istikhara in all matters, just as he taught us a surah of the Qur’an. He would say, “When one of you intends to do something, let him pray two rak’ahs other than the obligatory prayer, then say” these words. At “the outcome of my affairs”, both times, the narrator adds that the words may have been “in the short term and the long term”.
         virtue:
           ar: >-
-            قال المؤلف: وما ندم من استخار الخالق، وشاور المخلوقين المؤمنين، وتثبت في أمره، فقد قال الله سبحانه في سورة آل عمران: «وشاورهم في الأمر فإذا عزمت فتوكل على الله».
+            قال المؤلف: وما ندم من استخار الخالق، وشاور المخلوقين المؤمنين، وتثبت في أمره. واستشهد
+            بالآية ١٥٩ من سورة آل عمران، وفيها الأمر بالمشاورة، ثم بالتوكل على الله عند العزم.
           en: >-
-            The compiler adds that no one regrets asking the Creator for guidance, consulting fellow believers and weighing the matter with care, for Allah, glory be to Him, says: “Consult them in the matter, and when you have decided, put your trust in Allah” (Qur’an 3:159).
+            The compiler adds that no one regrets asking the Creator for guidance, consulting
+            fellow believers and weighing the matter with care. He cites Qur’an 3:159, which
+            commands consultation, and then trust in Allah once the decision is made.

@@ -49,7 +49,9 @@ entries:
         text: >-
           بِاسْمِكَ رَبِّي وَضَعْتُ جَنْبِي، وَبِكَ أَرْفَعُهُ، فَإِنْ أَمْسَكْتَ نَفْسِي فَارْحَمْهَا، وَإِنْ أَرْسَلْتَهَا فَاحْفَظْهَا بِمَا تَحْفَظُ بِهِ عِبَادَكَ الصَّالِحِينَ.
         meaning: >-
-          In Your name, my Lord, I lay down my side, and by You I raise it. If You keep my soul, have mercy on it, and if You send it back, guard it as You guard Your righteous servants.
+          In Your name, my Lord, I lay down my side, and by You I raise it. If You keep my soul,
+          have mercy on it, and if You send it back, guard it with that by which You guard Your
+          righteous servants.
         note:
           ar: من قام من فراشه ثم رجع إليه فلينفضه بطرف إزاره ثلاث مرات وليسم الله، فإنه لا يدري ما خلفه عليه بعده. وإذا اضطجع قال هذا الدعاء.
           en: If you leave your bed and come back to it, dust it three times with the edge of your garment and mention Allah’s name, for you do not know what has come onto it since you left. Say these words when you lie down.

@@ -16,4 +16,4 @@ entries:
         text: >-
           قَدَرُ اللَّهِ وَمَا شَاءَ فَعَلَ.
         meaning: >-
-          It is the decree of Allah, and He does what He wills.
+          It is the decree of Allah, and what He willed, He has done.

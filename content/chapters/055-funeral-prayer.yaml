@@ -21,10 +21,10 @@ entries:
         meaning: >-
           O Allah, forgive him and have mercy on him, keep him safe and pardon him. Give him an
           honoured welcome and make wide the place he enters. Wash him with water, snow and hail,
-          and cleanse him of sins as You cleanse a white garment of dirt. Give him in exchange a
-          home better than his home, a family better than his family and a spouse better than his
-          spouse. Admit him to Paradise, and give him refuge from the punishment of the grave and
-          the punishment of the Fire.
+          and cleanse him of sins as You have cleansed a white garment of dirt. Give him in
+          exchange a home better than his home, a family better than his family and a spouse
+          better than his spouse. Admit him to Paradise, and give him refuge from the punishment
+          of the grave and the punishment of the Fire.
         note:
           ar: >-
             للمرأة تؤنث الضمائر: «اللَّهُمَّ اغْفِرْ لَهَا وَارْحَمْهَا، وَعَافِهَا، وَاعْفُ
