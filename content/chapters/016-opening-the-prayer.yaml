@@ -70,8 +70,10 @@ entries:
         meaning: >-
           Allah is the Greatest, great indeed.
         note:
-          ar: هذا الجزء والأجزاء الثلاثة بعده استفتاح واحد.
-          en: This part and the next three together make one opening.
+          ar: >-
+            الجزء الأول من استفتاح واحد من أربعة أجزاء.
+          en: >-
+            The first of four parts that make one opening.
       - id: 312
         role: alternative
         repeat: 3
@@ -79,6 +81,11 @@ entries:
           وَالْحَمْدُ لِلَّهِ كَثِيرًا.
         meaning: >-
           And all praise is for Allah, in abundance.
+        note:
+          ar: >-
+            الجزء الثاني من استفتاح واحد من أربعة أجزاء.
+          en: >-
+            The second of four parts that make one opening.
       - id: 313
         role: alternative
         repeat: 3
@@ -86,6 +93,11 @@ entries:
           وَسُبْحَانَ اللَّهِ بُكْرَةً وَأَصِيلًا.
         meaning: >-
           And glory be to Allah, at the start of the day and at its close.
+        note:
+          ar: >-
+            الجزء الثالث من استفتاح واحد من أربعة أجزاء.
+          en: >-
+            The third of four parts that make one opening.
       - id: 314
         role: alternative
         text: >-

@@ -32,3 +32,8 @@ entries:
           مِلْءَ السَّمَاوَاتِ وَمِلْءَ الْأَرْضِ وَمَا بَيْنَهُمَا، وَمِلْءَ مَا شِئْتَ مِنْ شَيْءٍ بَعْدُ، أَهْلَ الثَّنَاءِ وَالْمَجْدِ، أَحَقُّ مَا قَالَ الْعَبْدُ، وَكُلُّنَا لَكَ عَبْدٌ، اللَّهُمَّ لَا مَانِعَ لِمَا أَعْطَيْتَ، وَلَا مُعْطِيَ لِمَا مَنَعْتَ، وَلَا يَنْفَعُ ذَا الْجَدِّ مِنْكَ الْجَدُّ.
         meaning: >-
           Praise that fills the heavens, fills the earth and what lies between them, and fills whatever else You will beyond that. O You who are worthy of praise and glory, the truest thing a servant has said, and we are all Your servants, is this: O Allah, no one can withhold what You give, no one can give what You withhold, and no one’s fortune can avail them against You.
+        note:
+          ar: >-
+            هذا تتمة لقول «ربنا لك الحمد».
+          en: >-
+            These words follow on from “Our Lord, all praise is Yours”.

@@ -30,3 +30,8 @@ entries:
           يَقُومُ يُصَلِّي إِنْ أَرَادَ ذَلِكَ.
         meaning: >-
           Get up and pray, if you wish to.
+        note:
+          ar: >-
+            إذا رأى في منامه ما يكره.
+          en: >-
+            When you see something you dislike in a dream.

@@ -18,6 +18,11 @@ entries:
           الِاسْتِعَاذَةُ بِاللَّهِ مِنْهُ.
         meaning: >-
           Seeking refuge in Allah from Satan.
+        note:
+          ar: >-
+            مما يطرد الشيطان ووساوسه:
+          en: >-
+            One of the things that drive away Satan and his whispers:
   - number: 142
     sources: [Bukhari 608, Muslim 389]
     items:
@@ -27,6 +32,11 @@ entries:
           الْأَذَانُ.
         meaning: >-
           The adhan, the call to prayer.
+        note:
+          ar: >-
+            مما يطرد الشيطان ووساوسه:
+          en: >-
+            One of the things that drive away Satan and his whispers:
   - number: 143
     sources: [Muslim 780]
     items:
@@ -36,3 +46,8 @@ entries:
           الْأَذْكَارُ وَقِرَاءَةُ الْقُرْآنِ.
         meaning: >-
           The remembrances and reciting the Qur’an.
+        note:
+          ar: >-
+            مما يطرد الشيطان ووساوسه:
+          en: >-
+            One of the things that drive away Satan and his whispers:

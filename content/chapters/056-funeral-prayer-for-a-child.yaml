@@ -41,11 +41,14 @@ entries:
           forebears, our children who have gone ahead, and those who preceded us in faith.
         note:
           ar: >-
-            وإن قال هذا فحسن، وهو من كلام أهل العلم وليس من الأثر السابق. وللأنثى تؤنث الضمائر:
-            «اجْعَلْهَا»، «لِوَالِدَيْهَا»، «ثَقِّلْ بِهَا»، وهكذا.
+            إن دعا للطفل بهذا فحسن، وهو من كلام أهل العلم، عزاه المؤلف إلى ابن قدامة وابن باز،
+            وليس من رواية مالك. وللأنثى تؤنث الضمائر: «اجْعَلْهَا»، «لِوَالِدَيْهَا»، «ثَقِّلْ
+            بِهَا»، وهكذا.
           en: >-
-            It is also good to say this. Its wording is from later scholars, and is not part of Abu
-            Hurayrah’s report. For a girl the endings “-hu”, “-hi” and “-h” (him, his) become “-hā” (her): “Allāhumma jʿalhā”, “liwālidayhā”, “thaqqil bihā”, and so on.
+            It is also good to say this for a child. The compiler cites the later scholars Ibn
+            Qudamah and Ibn Baz for it; it is not part of Malik’s narration. For a girl the
+            endings “-hu”, “-hi” and “-h” (him, his) become “-hā” (her): “Allāhumma jʿalhā”,
+            “liwālidayhā”, “thaqqil bihā”, and so on.
   - number: 161
     sources: [Baghawi 5/357]
     uncheckedSources: [Baghawi 5/357]

@@ -27,5 +27,8 @@ entries:
         meaning: >-
           May Allah make your reward great, console you well, and forgive the one you have lost.
         note:
-          ar: وإن قال هذا فحسن، وهو مما ذكره الإمام النووي.
-          en: It is also good to say this. The wording is given by the scholar al-Nawawi.
+          ar: >-
+            إن قال هذا في التعزية فحسن، وهو مما ذكره الإمام النووي.
+          en: >-
+            It is also good to say this in condolence. The wording is given by the scholar
+            al-Nawawi.

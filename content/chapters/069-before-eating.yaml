@@ -27,7 +27,8 @@ entries:
         meaning: >-
           In the name of Allah, at its beginning and its end.
         note:
-          ar: فإن نسي في أوله فليقل هذا.
+          ar: >-
+            إن نسي التسمية في أول طعامه فليقل هذا.
           en: Said if you forgot to say Allah’s name at the start of the meal.
   - number: 179
     # omitted: فليقل is narration and stands in the notes.
@@ -48,5 +49,6 @@ entries:
         meaning: >-
           O Allah, bless it for us, and give us more of it.
         note:
-          ar: ومن سقاه الله لبنا فليقل هذا.
+          ar: >-
+            من سقاه الله لبنا فليقل هذا.
           en: Anyone whom Allah gives milk to drink should say this.

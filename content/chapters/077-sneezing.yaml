@@ -28,8 +28,11 @@ entries:
         meaning: >-
           May Allah have mercy on you.
         note:
-          ar: وليقل له أخوه أو صاحبه هذا.
-          en: His brother or companion says this to the one who sneezed.
+          ar: >-
+            إذا قال العاطس: «الحمد لله»، فليقل له أخوه أو صاحبه هذا.
+          en: >-
+            When the one who sneezed has said “All praise is for Allah”, his brother or companion
+            says this to him.
       - id: 1883
         role: reply
         aliases: [yahdikumullah]
@@ -39,5 +42,5 @@ entries:
           May Allah guide you and put your affairs right.
         note:
           ar: >-
-            فإذا قال له: «يرحمك الله»، فليقل العاطس هذا.
+            إذا قيل للعاطس: «يرحمك الله»، فليقل هذا.
           en: On being told “May Allah have mercy on you”, the one who sneezed answers with this.

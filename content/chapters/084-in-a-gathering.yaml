@@ -21,7 +21,7 @@ entries:
         note:
           ar: >-
             عن ابن عمر رضي الله عنهما قال: كان يعد لرسول الله صلى الله عليه وسلم في المجلس الواحد
-            مائة مرة من قبل أن يقوم هذا الدعاء.
+            مائة مرة من قبل أن يقوم:
           en: >-
             Ibn Umar (may Allah be pleased with him and his father) said that in a single gathering,
             before the Messenger of Allah (peace and blessings be upon him) rose, people would count

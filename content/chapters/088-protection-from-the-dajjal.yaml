@@ -31,5 +31,8 @@ entries:
         meaning: >-
           Also seek refuge in Allah from his trial after the final tashahhud of every prayer.
         note:
-          ar: ألفاظ هذه الاستعاذة ومصادرها في باب «الدعاء بعد التشهد الأخير قبل السلام».
-          en: The words for this, with their sources, are in chapter 24.
+          ar: >-
+            ألفاظ الاستعاذة من فتنة الدجال ومصادرها في باب «الدعاء بعد التشهد الأخير قبل السلام».
+          en: >-
+            The words for seeking refuge from the Dajjal’s trial, with their sources, are in
+            chapter 24.

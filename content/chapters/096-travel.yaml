@@ -35,5 +35,8 @@ entries:
         meaning: >-
           We are returning, repenting, worshipping, and praising our Lord.
         note:
-          ar: وإذا رجع قالهن وزاد فيهن هذه الكلمات.
-          en: On the way back, say the same supplication and add these words.
+          ar: >-
+            إذا رجع من سفره قال دعاء السفر، وزاد فيه هذه الكلمات.
+          en: >-
+            On the way back, say the supplication for setting out on a journey and add these
+            words.

@@ -31,7 +31,8 @@ entries:
         meaning: >-
           All praise is for Allah in every circumstance.
         note:
-          ar: وكان صلى الله عليه وسلم إذا أتاه الأمر يكرهه قال هذا.
+          ar: >-
+            كان النبي صلى الله عليه وسلم إذا أتاه الأمر يكرهه قال هذا.
           en: >-
             The Prophet (peace and blessings be upon him) would say this when something happened
             that he disliked.

@@ -30,6 +30,6 @@ entries:
           I seek refuge in Allah and His power from the evil of what I feel and what I fear.
         note:
           ar: >-
-            ثم قل:
+            ضع يدك على الذي تألم من جسدك، وقل بعد «بسم الله»:
           en: >-
-            Then say:
+            With your hand on the part that hurts, after “In the name of Allah”, say:

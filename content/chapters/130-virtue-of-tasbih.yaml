@@ -128,8 +128,10 @@ entries:
           Glory be to Allah, all praise is for Allah, there is no god but Allah, and Allah is the
           Greatest.
         note:
-          ar: لا يضرك بأيهن بدأت.
-          en: It does not matter which of them you begin with.
+          ar: >-
+            لا يضرك بأي هذه الكلمات الأربع بدأت.
+          en: >-
+            It does not matter which of these four phrases you begin with.
         virtue:
           ar: أحب الكلام إلى الله أربع، وهي هذه الكلمات.
           en: These four phrases are the words dearest to Allah.
@@ -157,9 +159,12 @@ entries:
           O Allah, forgive me, have mercy on me, guide me and provide for me.
         note:
           ar: >-
-            قال الأعرابي: فهؤلاء لربي، فما لي؟ قال: قل:
+            علم النبي صلى الله عليه وسلم أعرابيا كلمات يذكر بها الله، فقال: فهؤلاء لربي، فما لي؟
+            قال: قل:
           en: >-
-            The Bedouin said, “Those are for my Lord. What is there for me?” He told him to say:
+            When the Prophet (peace and blessings be upon him) had taught a Bedouin words of
+            remembrance, the man said, “Those are for my Lord. What is there for me?” He told him
+            to say:
         virtue:
           ar: >-
             لما ولى الأعرابي قال النبي صلى الله عليه وسلم: «لقد ملأ يده من الخير».
