@@ -13,10 +13,11 @@ verses:
   285:
     plain: آمن الرسول بما أنزل إليه من ربه والمؤمنون كل آمن بالله وملائكته وكتبه ورسله لا نفرق بين أحد من رسله وقالوا سمعنا وأطعنا غفرانك ربنا وإليك المصير
     meaning: >-
-      The Messenger believes in what was sent down to him from his Lord, and so do the believers.
-      Each of them believes in Allah, His angels, His books and His messengers: “We do not set any
-      of His messengers apart from the others.” And they say, “We have heard and we have obeyed.
-      We ask Your forgiveness, our Lord, and to You is the final return.”
+      The Messenger has put his faith in all that his Lord sent down to him, and the believers
+      have too. Every one of them has faith in Allah, in His angels, in His books and in His
+      messengers: “We do not set any of His messengers apart from the others.” And they say, “We
+      have heard and we have obeyed. Our Lord, we ask Your forgiveness. To You is the final
+      return.”
   286:
     plain: لا يكلف الله نفسا إلا وسعها لها ما كسبت وعليها ما اكتسبت ربنا لا تؤاخذنا إن نسينا أو أخطأنا ربنا ولا تحمل علينا إصرا كما حملته على الذين من قبلنا ربنا ولا تحملنا ما لا طاقة لنا به واعف عنا واغفر لنا وارحمنا أنت مولانا فانصرنا على القوم الكافرين
     meaning: >-

@@ -4,7 +4,7 @@ verses:
   190:
     plain: إن في خلق السماوات والأرض واختلاف الليل والنهار لآيات لأولي الألباب
     meaning: >-
-      In the creation of the heavens and the earth, and in the way night and day follow each
+      In how the heavens and the earth were created, and in the way night and day follow each
       other, there are truly signs for people of understanding,
   191:
     plain: الذين يذكرون الله قياما وقعودا وعلى جنوبهم ويتفكرون في خلق السماوات والأرض ربنا ما خلقت هذا باطلا سبحانك فقنا عذاب النار
@@ -20,14 +20,14 @@ verses:
   193:
     plain: ربنا إننا سمعنا مناديا ينادي للإيمان أن آمنوا بربكم فآمنا ربنا فاغفر لنا ذنوبنا وكفر عنا سيئاتنا وتوفنا مع الأبرار
     meaning: >-
-      Our Lord, we heard a caller calling to faith, ‘Believe in your Lord,’ and we believed. Our
-      Lord, forgive us our sins, then, wipe away our bad deeds, and take our souls in the company
-      of the righteous.
+      Our Lord, we heard someone summoning people to faith with the call, ‘Have faith in your
+      Lord,’ so we believed. Our Lord, forgive our sins, then, wipe away our bad deeds, and take
+      our souls in the company of the righteous.
   194:
     plain: ربنا وآتنا ما وعدتنا على رسلك ولا تخزنا يوم القيامة إنك لا تخلف الميعاد
     meaning: >-
-      Our Lord, give us what You promised us through Your messengers, and do not disgrace us on
-      the Day of Resurrection. You never break a promise.”
+      Our Lord, let us also have what Your messengers brought us as Your promise, and spare us
+      disgrace on the Day of Resurrection. Truly, You do not break Your promise.”
   195:
     plain: فاستجاب لهم ربهم أني لا أضيع عمل عامل منكم من ذكر أو أنثى بعضكم من بعض فالذين هاجروا وأخرجوا من ديارهم وأوذوا في سبيلي وقاتلوا وقتلوا لأكفرن عنهم سيئاتهم ولأدخلنهم جنات تجري من تحتها الأنهار ثوابا من عند الله والله عنده حسن الثواب
     meaning: >-

@@ -18,7 +18,7 @@ verses:
   4:
     plain: وينذر الذين قالوا اتخذ الله ولدا
     meaning: >-
-      and to warn those who say, “Allah has taken a child.”
+      and to give warning to the people who have said that Allah has taken a child.
   5:
     plain: ما لهم به من علم ولا لآبائهم كبرت كلمة تخرج من أفواههم إن يقولون إلا كذبا
     meaning: >-
@@ -27,13 +27,13 @@ verses:
   6:
     plain: فلعلك باخع نفسك على آثارهم إن لم يؤمنوا بهذا الحديث أسفا
     meaning: >-
-      Perhaps you will destroy yourself with grieving after them, if they do not believe in this
-      message.
+      Should they not believe these words, perhaps you will destroy yourself with grieving after
+      them.
   7:
     plain: إنا جعلنا ما على الأرض زينة لها لنبلوهم أيهم أحسن عملا
     meaning: >-
-      We have made all that is on the earth an adornment for it, to test which of them is best in
-      deeds.
+      All that the earth bears We have placed there to adorn it, so that We may try them: whose
+      deeds will be the finest?
   8:
     plain: وإنا لجاعلون ما عليها صعيدا جرزا
     meaning: >-

@@ -12,8 +12,8 @@ verses:
   3:
     plain: أم يقولون افتراه بل هو الحق من ربك لتنذر قوما ما أتاهم من نذير من قبلك لعلهم يهتدون
     meaning: >-
-      Or do they say, “He made it up”? No, it is the truth from your Lord, for you to warn a
-      people whom no warner reached before you, so that they may be guided.
+      Or is their claim that he invented it? No, it is the truth, come from your Lord so that you
+      may give warning to a people whom no warner reached before you, and they may find the way.
   4:
     plain: الله الذي خلق السماوات والأرض وما بينهما في ستة أيام ثم استوى على العرش ما لكم من دونه من ولي ولا شفيع أفلا تتذكرون
     meaning: >-
@@ -23,7 +23,7 @@ verses:
   5:
     plain: يدبر الأمر من السماء إلى الأرض ثم يعرج إليه في يوم كان مقداره ألف سنة مما تعدون
     meaning: >-
-      He directs every affair from the heaven to the earth; then it goes up to Him in a day whose
+      From heaven down to earth He directs every affair; then it goes up to Him in a day whose
       length is a thousand years as you count them.
   6:
     plain: ذلك عالم الغيب والشهادة العزيز الرحيم
@@ -56,13 +56,13 @@ verses:
   12:
     plain: ولو ترى إذ المجرمون ناكسو رءوسهم عند ربهم ربنا أبصرنا وسمعنا فارجعنا نعمل صالحا إنا موقنون
     meaning: >-
-      If only you could see when the guilty hang their heads before their Lord: “Our Lord, we have
-      seen and we have heard, so send us back and we will do what is right. We are certain now.”
+      Were you to see the guilty, standing with lowered heads in their Lord’s presence: “Our Lord,
+      we have seen and we have heard. Return us, then, to do what is right. We are certain now.”
   13:
     plain: ولو شئنا لآتينا كل نفس هداها ولكن حق القول مني لأملأن جهنم من الجنة والناس أجمعين
     meaning: >-
-      Had We willed, We would have given each soul its guidance. But the word from Me has come
-      due: “I will surely fill Hell with jinn and people, all together.”
+      Had it been Our will, each soul would have received its guidance from Us. But the word from
+      Me has come due: “With jinn and people, all together, I shall most surely fill Hell.”
   14:
     plain: فذوقوا بما نسيتم لقاء يومكم هذا إنا نسيناكم وذوقوا عذاب الخلد بما كنتم تعملون
     meaning: >-
@@ -90,14 +90,14 @@ verses:
   19:
     plain: أما الذين آمنوا وعملوا الصالحات فلهم جنات المأوى نزلا بما كانوا يعملون
     meaning: >-
-      Those who believed and did righteous deeds will have the Gardens of Refuge, as a welcome for
-      what they used to do.
+      For those who had faith and acted righteously there are the Gardens of Refuge, to welcome
+      them because of the deeds they did.
   20:
     plain: وأما الذين فسقوا فمأواهم النار كلما أرادوا أن يخرجوا منها أعيدوا فيها وقيل لهم ذوقوا عذاب النار الذي كنتم به تكذبون
     meaning: >-
       But those who rebelled will have the Fire as their home. Each time they want to get out of
-      it they will be put back into it, and they will be told, “Taste the punishment of the Fire,
-      which you used to call a lie.”
+      it they will be put back into it, and told, “Taste the Fire’s punishment, the one you kept
+      calling a lie.”
   21:
     plain: ولنذيقنهم من العذاب الأدنى دون العذاب الأكبر لعلهم يرجعون
     meaning: >-
@@ -116,8 +116,8 @@ verses:
   24:
     plain: وجعلنا منهم أئمة يهدون بأمرنا لما صبروا وكانوا بآياتنا يوقنون
     meaning: >-
-      And We made some of them leaders who guided by Our command, when they were patient and were
-      certain of Our signs.
+      And once they had shown patience, and held Our signs as certain, We made some of them
+      leaders, giving guidance at Our command.
   25:
     plain: إن ربك هو يفصل بينهم يوم القيامة فيما كانوا فيه يختلفون
     meaning: >-
@@ -126,13 +126,13 @@ verses:
   26:
     plain: أولم يهد لهم كم أهلكنا من قبلهم من القرون يمشون في مساكنهم إن في ذلك لآيات أفلا يسمعون
     meaning: >-
-      Has it not become clear to them how many generations We destroyed before them, among whose
-      homes they now walk? There are truly signs in that. Will they not listen, then?
+      Do they find no guidance in all the earlier generations that We destroyed, among whose homes
+      they now walk? There are truly signs in that. Will they not listen, then?
   27:
     plain: أولم يروا أنا نسوق الماء إلى الأرض الجرز فنخرج به زرعا تأكل منه أنعامهم وأنفسهم أفلا يبصرون
     meaning: >-
-      Have they not seen that We drive the water to the barren land, and with it bring out crops
-      that feed their livestock and themselves? Will they not see, then?
+      Have they not noticed how We lead the water to land where nothing grows, and with it bring
+      out crops that feed their livestock and themselves? Will they not see, then?
   28:
     plain: ويقولون متى هذا الفتح إن كنتم صادقين
     meaning: >-
@@ -145,4 +145,4 @@ verses:
   30:
     plain: فأعرض عنهم وانتظر إنهم منتظرون
     meaning: >-
-      So turn away from them and wait. They are waiting too.
+      Leave them be, then, and wait, as they themselves are waiting.

@@ -8,8 +8,8 @@ verses:
   2:
     plain: الذي خلق الموت والحياة ليبلوكم أيكم أحسن عملا وهو العزيز الغفور
     meaning: >-
-      the One who created death and life to test which of you is best in deeds, and He is the
-      Almighty, the Most Forgiving;
+      the One who made death and life so that He may try you: whose deeds will be the finest? He
+      is the Almighty, the Most Forgiving,
   3:
     plain: الذي خلق سبع سماوات طباقا ما ترى في خلق الرحمن من تفاوت فارجع البصر هل ترى من فطور
     meaning: >-
@@ -73,13 +73,13 @@ verses:
   16:
     plain: أأمنتم من في السماء أن يخسف بكم الأرض فإذا هي تمور
     meaning: >-
-      Do you feel safe that He who is in heaven will not make the earth swallow you, so that all
-      at once it heaves?
+      Have you some guarantee against Him who is in heaven sinking the earth under you, so that
+      all at once it heaves?
   17:
     plain: أم أمنتم من في السماء أن يرسل عليكم حاصبا فستعلمون كيف نذير
     meaning: >-
-      Or do you feel safe that He who is in heaven will not send a storm of stones upon you? Then
-      you will know what My warning meant.
+      Or have you some guarantee against Him who is in heaven loosing a storm of stones on you?
+      Then you will know what My warning meant.
   18:
     plain: ولقد كذب الذين من قبلهم فكيف كان نكير
     meaning: >-
@@ -107,12 +107,13 @@ verses:
   23:
     plain: قل هو الذي أنشأكم وجعل لكم السمع والأبصار والأفئدة قليلا ما تشكرون
     meaning: >-
-      Say, “He is the One who brought you into being and gave you hearing, sight and hearts. How
-      little thanks you give!”
+      Say, “It was He who first made you, and who gave you hearing, sight and hearts. How little
+      thanks you give!”
   24:
     plain: قل هو الذي ذرأكم في الأرض وإليه تحشرون
     meaning: >-
-      Say, “He is the One who spread you across the earth, and to Him you will be gathered.”
+      Say, “It was He who spread you across the earth, and it is to Him that you will be brought
+      together.”
   25:
     plain: ويقولون متى هذا الوعد إن كنتم صادقين
     meaning: >-
@@ -134,8 +135,8 @@ verses:
   29:
     plain: قل هو الرحمن آمنا به وعليه توكلنا فستعلمون من هو في ضلال مبين
     meaning: >-
-      Say, “He is the Most Compassionate. We believe in Him, and in Him we have put our trust. You
-      will come to know who it is that is plainly astray.”
+      Say, “He is the Most Compassionate. We believe in Him, and in Him we have put our trust.
+      Soon you will learn who is plainly astray.”
   30:
     plain: قل أرأيتم إن أصبح ماؤكم غورا فمن يأتيكم بماء معين
     meaning: >-
