@@ -1,7 +1,7 @@
 id: 29
 title:
   ar: الدعاء إذا تقلب ليلا
-  en: When turning over at night
+  en: Turning over at night
 topics: [daily]
 keywords:
   ar: [التقلب في الفراش, التقلب في النوم, الأرق, قلة النوم, ما أقدر أنام, السهر, نوم متقطع, منتصف الليل]

@@ -1,7 +1,7 @@
 id: 31
 title:
   ar: ما يفعل من رأى الرؤيا أو الحلم
-  en: What to do after a bad dream
+  en: After a bad dream
 topics: [daily, distress]
 keywords:
   ar: [كابوس, الكوابيس, حلم مزعج, حلم مخيف, حلم سيئ, الأحلام, المنام, رأى ما يكره, حلمت]

@@ -1,7 +1,7 @@
 id: 37
 title:
   ar: دعاء من خاف ظلم السلطان
-  en: When fearing a ruler’s injustice
+  en: Fearing a ruler’s injustice
 topics: [distress]
 keywords:
   ar: [الظلم, الظالم, دعاء المظلوم, الحاكم الظالم, الخوف من الظالم, الطاغية, البطش, القهر, مدير ظالم]

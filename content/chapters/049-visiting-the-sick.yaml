@@ -1,7 +1,7 @@
 id: 49
 title:
   ar: الدعاء للمريض في عيادته
-  en: When visiting someone who is ill
+  en: Visiting someone who is ill
 topics: [sickness]
 keywords:
   ar: [زيارة المريض, الشفاء, دعاء الشفاء, مرض, مستشفى, رقية المريض, عيان, تعبان, حمى, عملية, حرارة وسخونة, بیمار کی عیادت]

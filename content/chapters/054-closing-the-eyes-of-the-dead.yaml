@@ -1,7 +1,7 @@
 id: 54
 title:
   ar: الدعاء عند إغماض الميت
-  en: When closing the eyes of the dead
+  en: Closing the eyes of the dead
 topics: [sickness]
 keywords:
   ar: [تغميض الميت, إغلاق عيني الميت, بعد الوفاة, لحظة الموت, المتوفى, بعد خروج الروح]

@@ -1,7 +1,7 @@
 id: 58
 title:
   ar: الدعاء عند إدخال الميت القبر
-  en: When placing the dead in the grave
+  en: Placing the dead in the grave
 topics: [sickness]
 keywords:
   ar: [الدفن, عند الدفن, إنزال الميت, اللحد, وضع الميت في قبره, دفن الجنازة]

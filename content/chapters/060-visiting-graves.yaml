@@ -1,7 +1,7 @@
 id: 60
 title:
   ar: دعاء زيارة القبور
-  en: When visiting graves
+  en: Visiting graves
 topics: [sickness]
 keywords:
   ar: [المقبرة, المقابر, دخول المقبرة, السلام على الأموات, أهل القبور, زيارة قبر, الجبانة, البقيع, قبرستان]

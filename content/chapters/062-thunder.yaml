@@ -1,7 +1,7 @@
 id: 62
 title:
   ar: دعاء الرعد
-  en: On hearing thunder
+  en: Hearing thunder
 topics: [nature]
 keywords:
   ar: [البرق, الصواعق, صوت الرعد, عاصفة رعدية, سماع الرعد]

@@ -1,7 +1,7 @@
 id: 67
 title:
   ar: دعاء رؤية الهلال
-  en: On seeing the new moon
+  en: Seeing the new moon
 topics: [nature]
 keywords:
   ar: [القمر, هلال رمضان, بداية الشهر, شهر جديد, دخول رمضان, هلال العيد, أول الشهر الهجري, چاند دیکھنے کی دعا]

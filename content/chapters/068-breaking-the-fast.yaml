@@ -1,7 +1,7 @@
 id: 68
 title:
   ar: الدعاء عند إفطار الصائم
-  en: When breaking the fast
+  en: Breaking the fast
 topics: [food]
 keywords:
   ar: [دعاء الإفطار, الفطور, رمضان, الصيام, الصوم, عند الفطر, فك الصيام, روزہ کھولنے کی دعا]

@@ -1,7 +1,7 @@
 id: 73
 title:
   ar: الدعاء إذا أفطر عند أهل بيت
-  en: When breaking the fast in someone’s home
+  en: Breaking the fast in someone’s home
 topics: [food, people]
 keywords:
   ar: [عزومة إفطار, عزومة رمضان, تفطير الصائم, الدعاء لمن فطرك, الإفطار عند الناس, إفطار جماعي]

@@ -1,7 +1,7 @@
 id: 76
 title:
   ar: الدعاء عند رؤية باكورة الثمر
-  en: On seeing the season’s first fruit
+  en: Seeing the season’s first fruit
 topics: [food, nature]
 keywords:
   ar: [أول الثمار, الفاكهة, الحصاد, المحصول, فاكهة الموسم, الزرع, الرطب]

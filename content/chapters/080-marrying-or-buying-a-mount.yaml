@@ -1,7 +1,7 @@
 id: 80
 title:
   ar: دعاء المتزوج وشراء الدابة
-  en: On marrying, or buying a mount
+  en: Marrying, or buying a mount
 topics: [home]
 keywords:
   ar: [الزواج, ليلة الزفاف, ليلة الدخلة, الزوجة, العروس, النكاح, شراء سيارة, سيارة جديدة, شراء بعير]

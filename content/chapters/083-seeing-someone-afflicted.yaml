@@ -1,7 +1,7 @@
 id: 83
 title:
   ar: دعاء من رأى مبتلى
-  en: On seeing someone afflicted
+  en: Seeing someone afflicted
 topics: [sickness, people]
 keywords:
   ar: [رؤية المبتلى, أهل البلاء, مصاب, إعاقة, نعمة العافية, الحمد على الصحة]

@@ -1,7 +1,7 @@
 id: 84
 title:
   ar: ما يقال في المجلس
-  en: While in a gathering
+  en: In a gathering
 topics: [people, praise]
 keywords:
   ar: [الجلسة, اجتماع, الاستغفار في المجلس, ذكر المجلس, قعدة, المجالس]

@@ -13,7 +13,7 @@ entries:
     sources: [Muslim 809]
     items:
       - id: 1991
-        name: { ar: أوائل سورة الكهف, en: The opening of Surah al-Kahf }
+        name: { ar: أوائل سورة الكهف, en: The opening of Surat al-Kahf }
         aliases: [سورة الكهف, surah kahf, first ten verses of al-Kahf]
         text: >-
           <18:1-10>
@@ -22,7 +22,7 @@ entries:
         virtue:
           ar: من حفظ عشر آيات من أول سورة الكهف عصم من الدجال.
           en: >-
-            Whoever memorises ten verses from the beginning of Surah al-Kahf is protected from the
+            Whoever memorises ten verses from the beginning of Surat al-Kahf is protected from the
             Dajjal, the false messiah.
       - id: 1992
         kind: guidance

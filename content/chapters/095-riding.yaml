@@ -1,7 +1,7 @@
 id: 95
 title:
   ar: دعاء الركوب
-  en: When riding or boarding a vehicle
+  en: Riding or boarding a vehicle
 topics: [travel]
 keywords:
   ar: [السيارة, ركوب السيارة, ركوب الدابة, الطائرة, الطيارة, القطار, الباص, العربية, السفينة, القيادة, المواصلات]

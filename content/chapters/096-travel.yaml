@@ -1,7 +1,7 @@
 id: 96
 title:
   ar: دعاء السفر
-  en: When setting out on a journey
+  en: Setting out on a journey
 topics: [travel]
 keywords:
   ar: [مسافر, رحلة, بداية السفر, الطريق, السفر بالطائرة, المطار, أذكار السفر]

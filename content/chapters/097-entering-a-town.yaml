@@ -1,7 +1,7 @@
 id: 97
 title:
   ar: دعاء دخول القرية أو البلدة
-  en: When entering a village or town
+  en: Entering a village or town
 topics: [travel]
 keywords:
   ar: [دخول المدينة, الوصول, بلد جديد, دخول البلد, الوصول من السفر, الانتقال إلى مدينة]

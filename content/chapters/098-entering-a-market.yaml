@@ -1,7 +1,7 @@
 id: 98
 title:
   ar: دعاء دخول السوق
-  en: When entering a market
+  en: Entering a market
 topics: [travel, people]
 keywords:
   ar: [التسوق, المول, الأسواق, المحل, المتجر, سوبرماركت, البقالة, البيع والشراء]

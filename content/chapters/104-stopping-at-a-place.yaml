@@ -1,7 +1,7 @@
 id: 104
 title:
   ar: الدعاء إذا نزل منزلا في سفر أو غيره
-  en: When stopping or staying somewhere
+  en: Stopping or staying somewhere
 topics: [travel, distress]
 keywords:
   ar: [نزول المكان, الفندق, مكان جديد, بيت جديد, التخييم, استراحة, كشتة, السكن]

@@ -1,7 +1,7 @@
 id: 105
 title:
   ar: ذكر الرجوع من السفر
-  en: When returning from a journey
+  en: Returning from a journey
 topics: [travel]
 keywords:
   ar: [العودة من السفر, القدوم من السفر, راجع للبلد, العودة من الحج, الرجوع من العمرة, طريق العودة]

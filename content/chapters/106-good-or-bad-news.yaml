@@ -1,7 +1,7 @@
 id: 106
 title:
   ar: ما يقول من أتاه أمر يسره أو يكرهه
-  en: On receiving good or bad news
+  en: Receiving good or bad news
 topics: [praise, distress]
 keywords:
   ar: [خبر سار, خبر سيئ, الفرح, بشارة, النجاح, خبر محزن, الحمد لله على كل حال, الشكر على النعمة]

@@ -1,6 +1,6 @@
 id: 109
 title:
-  ar: كيف يرد السلام على الكافر إذا سلم
+  ar: كيف يرد السلام على الكافر إذا سلم؟
   en: Returning a non-Muslim’s greeting
 topics: [people]
 keywords:

@@ -1,6 +1,6 @@
 id: 115
 title:
-  ar: كيف يلبي المحرم في الحج أو العمرة
+  ar: كيف يلبي المحرم في الحج أو العمرة؟
   en: The talbiyah in Hajj or Umrah
 topics: [hajj]
 keywords:

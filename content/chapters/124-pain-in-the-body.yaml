@@ -1,7 +1,7 @@
 id: 124
 title:
   ar: ما يقول من أحس وجعا في جسده
-  en: When you feel pain in your body
+  en: Feeling pain in your body
 topics: [sickness]
 keywords:
   ar: [الألم, الوجع, صداع, وجع الرأس, ألم الأسنان, ألم الظهر, مغص, وجع البطن, رقية النفس, الشفاء]
