@@ -28,7 +28,7 @@ entries:
           In the name of Allah, at its beginning and its end.
         note:
           ar: >-
-            إن نسي التسمية في أول طعامه فليقل هذا.
+            إذا أكل أحدكم طعاما فليقل: «بسم الله»، فإن نسي في أوله فليقل:
           en: Said if you forgot to say Allah’s name at the start of the meal.
   - number: 179
     # omitted: فليقل is narration and stands in the notes.

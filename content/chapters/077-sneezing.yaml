@@ -29,7 +29,7 @@ entries:
           May Allah have mercy on you.
         note:
           ar: >-
-            إذا قال العاطس: «الحمد لله»، فليقل له أخوه أو صاحبه هذا.
+            إذا عطس أحدكم فليقل: «الحمد لله»، وليقل له أخوه أو صاحبه:
           en: >-
             When the one who sneezed has said “All praise is for Allah”, his brother or companion
             says this to him.
@@ -42,5 +42,5 @@ entries:
           May Allah guide you and put your affairs right.
         note:
           ar: >-
-            إذا قيل للعاطس: «يرحمك الله»، فليقل هذا.
+            يرد العاطس على صاحبه، فإذا قال له: «يرحمك الله»، فليقل:
           en: On being told “May Allah have mercy on you”, the one who sneezed answers with this.

@@ -36,7 +36,7 @@ entries:
           We are returning, repenting, worshipping, and praising our Lord.
         note:
           ar: >-
-            إذا رجع من سفره قال دعاء السفر، وزاد فيه هذه الكلمات.
+            يقول المسافر كلمات دعاء السفر، وإذا رجع قالهن وزاد فيهن:
           en: >-
             On the way back, say the supplication for setting out on a journey and add these
             words.

@@ -18,7 +18,10 @@ entries:
           O Allah, do not hold what they say against me, forgive me for what they do not know, and
           make me better than they think.
         note:
-          ar: من دعاء أحد الصحابة رضي الله عنهم إذا زكي.
+          ar: >-
+            من دعاء أحد الصحابة رضي الله عنهم إذا زكي. والجملة الأخيرة زيادة ليست في رواية الأدب
+            المفرد.
           en: >-
             These are the words of a Companion (may Allah be pleased with him), said on being
-            praised.
+            praised. The last clause is an addition that al-Adab al-Mufrad’s narration does not
+            have.

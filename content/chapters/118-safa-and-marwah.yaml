@@ -33,9 +33,9 @@ entries:
           promise, gave victory to His servant, and He alone defeated the allied armies.
         note:
           ar: >-
-            بدأ النبي صلى الله عليه وسلم بالصفا فرقي عليه حتى رأى البيت، فاستقبل القبلة، فوحد الله
-            وكبره وقال هذا الذكر، ثم دعا بين ذلك، قال مثل هذا في كل مرة. وفي الحديث: ففعل على
-            المروة كما فعل على الصفا.
+            سعى النبي صلى الله عليه وسلم، فبدأ بالصفا فرقي عليه حتى رأى البيت، فاستقبل القبلة،
+            فوحد الله وكبره وقال هذا الذكر، ثم دعا بين ذلك، قال مثل هذا في كل مرة. وفي الحديث:
+            ففعل على المروة كما فعل على الصفا.
           en: >-
             The Prophet (peace and blessings be upon him) began with Safa and climbed it until he
             could see the House. He faced the qiblah, declared Allah’s oneness and greatness, and

@@ -129,7 +129,7 @@ entries:
           Greatest.
         note:
           ar: >-
-            لا يضرك بأي هذه الكلمات الأربع بدأت.
+            هن أربع كلمات، لا يضرك بأيهن بدأت.
           en: >-
             It does not matter which of these four phrases you begin with.
         virtue:
