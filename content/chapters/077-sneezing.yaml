@@ -9,7 +9,6 @@ keywords:
   latin: [cheenk ki dua, chheenk, cheenk ka jawab, utas, tashmit, yarhamukallah]
 entries:
   - number: 188
-    # omitted: فليقل is narration and stands in the notes.
     sources: [Bukhari 6224]
     items:
       - id: 1881
