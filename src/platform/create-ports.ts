@@ -2,6 +2,7 @@ import type { Ports } from '@/domain/ports/ports';
 
 import { createClock } from './clock';
 import { createDevice } from './device';
+import { createFiles } from './files';
 import { createTapSound } from './tap-sound';
 import { playTick, vibrate } from './vibration';
 
@@ -10,5 +11,6 @@ export function createPorts(): Ports {
     clock: createClock(),
     device: createDevice(),
     feedback: { vibrate, playTick, playTapSound: createTapSound() },
+    files: createFiles(),
   };
 }

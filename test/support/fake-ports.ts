@@ -3,6 +3,8 @@ import type { Clock } from '@/domain/ports/clock';
 import type { Device } from '@/domain/ports/device';
 import type { Feedback } from '@/domain/ports/feedback';
 
+import { FakeFiles } from './fake-files';
+
 export class FakeClock implements Clock {
   now = Date.parse('2027-01-08T08:00:00Z');
   timeZone = 'Europe/London';
@@ -55,5 +57,6 @@ export function createFakePorts() {
     clock: new FakeClock(),
     device: new FakeDevice(),
     feedback: new FakeFeedback(),
+    files: new FakeFiles(),
   };
 }

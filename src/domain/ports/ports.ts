@@ -1,9 +1,11 @@
 import type { Clock } from './clock';
 import type { Device } from './device';
 import type { Feedback } from './feedback';
+import type { Files } from './files';
 
 export interface Ports {
   readonly clock: Clock;
   readonly device: Device;
   readonly feedback: Feedback;
+  readonly files: Files;
 }
