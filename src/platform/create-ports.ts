@@ -4,6 +4,7 @@ import { createClock } from './clock';
 import { createDevice } from './device';
 import { createFiles } from './files';
 import { createTapSound } from './tap-sound';
+import { createTextSharing } from './text-sharing';
 import { playTick, vibrate } from './vibration';
 
 export function createPorts(): Ports {
@@ -11,6 +12,7 @@ export function createPorts(): Ports {
     clock: createClock(),
     device: createDevice(),
     feedback: { vibrate, playTick, playTapSound: createTapSound() },
+    textSharing: createTextSharing(),
     files: createFiles(),
   };
 }

@@ -2,34 +2,52 @@ import type { Book } from '@/domain/book/book';
 import { combineUnsubscribes, type Unsubscribe } from '@/domain/observable';
 import type { Device } from '@/domain/ports/device';
 import type { Ports } from '@/domain/ports/ports';
+import type { TextSharing } from '@/domain/ports/text-sharing';
 import type { Store } from '@/storage/store';
 
+import { CountingService } from './counting-service';
 import { FavouritesService } from './favourites-service';
+import { FreeCounterService } from './free-counter-service';
 import { LibraryService } from './library-service';
 import { PersonalSetService } from './personal-set-service';
+import { PracticeService } from './practice-service';
+import { RecitationPositionService } from './recitation-position-service';
 import { SettingsService } from './settings-service';
+import { TapFeedback } from './tap-feedback';
 import { TimeService } from './time-service';
 
 /** Constructed before the first screen, so constructors only wire: work belongs in `start`. */
 export class Services {
+  readonly counting: CountingService;
   readonly device: Device;
   readonly favourites: FavouritesService;
+  readonly freeCounter: FreeCounterService;
   readonly library: LibraryService;
   readonly personalSet: PersonalSetService;
+  readonly practice: PracticeService;
+  readonly recitationPositions: RecitationPositionService;
   readonly settings: SettingsService;
+  readonly textSharing: TextSharing;
   readonly time: TimeService;
 
   constructor(book: Book, store: Store, ports: Ports) {
     this.device = ports.device;
+    this.textSharing = ports.textSharing;
     this.library = new LibraryService(book, store);
     this.settings = new SettingsService(store, ports.device);
     this.time = new TimeService(store, ports);
+    const tapFeedback = new TapFeedback(ports.feedback, this.settings);
+    this.counting = new CountingService(store, this.time, tapFeedback);
+    this.freeCounter = new FreeCounterService(store, this.time, tapFeedback);
+    this.practice = new PracticeService(store, this.library, this.time);
+    this.recitationPositions = new RecitationPositionService(store, this.practice);
     this.favourites = new FavouritesService(store, ports.clock, this.library);
     this.personalSet = new PersonalSetService(store, this.library);
   }
 
   /** Starts background work. Called once the first screen has been painted. */
   start(): Unsubscribe {
+    this.counting.removeOutdatedSessions().catch(console.error);
     return combineUnsubscribes([this.startReadOnly()]);
   }
 

@@ -27,6 +27,11 @@ export class TimeService {
     this.moment = { get: () => this.getMoment(), subscribe: this.refreshCount.subscribe };
   }
 
+  /** The current moment with `now` exact to the millisecond, for timestamps. */
+  getExactMoment(): Moment {
+    return { ...this.getMoment(), now: this.ports.clock.getNow() };
+  }
+
   start(): Unsubscribe {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const scheduleRefresh = (): void => {

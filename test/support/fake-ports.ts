@@ -4,6 +4,7 @@ import type { Device } from '@/domain/ports/device';
 import type { Feedback } from '@/domain/ports/feedback';
 
 import { FakeFiles } from './fake-files';
+import type { TextSharing } from '@/domain/ports/text-sharing';
 
 export class FakeClock implements Clock {
   now = Date.parse('2027-01-08T08:00:00Z');
@@ -52,11 +53,21 @@ export class FakeFeedback implements Feedback {
   playTapSound = () => void (this.soundCount += 1);
 }
 
+export class FakeTextSharing implements TextSharing {
+  sharedTexts: string[] = [];
+  copiedTexts: string[] = [];
+
+  canShare = () => true;
+  shareText = async (text: string) => void this.sharedTexts.push(text);
+  copyText = async (text: string) => void this.copiedTexts.push(text);
+}
+
 export function createFakePorts() {
   return {
     clock: new FakeClock(),
     device: new FakeDevice(),
     feedback: new FakeFeedback(),
+    textSharing: new FakeTextSharing(),
     files: new FakeFiles(),
   };
 }

@@ -1,4 +1,4 @@
-import type { LocalizedText } from '@/domain/language';
+import type { Language, LocalizedText } from '@/domain/language';
 import type { Occasion } from './occasion';
 
 export const TOPICS = [
@@ -70,4 +70,8 @@ export interface BookItem {
 export interface Book {
   readonly chapters: readonly Chapter[];
   readonly items: readonly BookItem[];
+}
+
+export function getChapterTitle(chapter: Chapter, language: Language): string {
+  return language === 'ar' ? chapter.titleAr : chapter.titleEn;
 }

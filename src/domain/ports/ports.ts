@@ -2,10 +2,12 @@ import type { Clock } from './clock';
 import type { Device } from './device';
 import type { Feedback } from './feedback';
 import type { Files } from './files';
+import type { TextSharing } from './text-sharing';
 
 export interface Ports {
   readonly clock: Clock;
   readonly device: Device;
   readonly feedback: Feedback;
+  readonly textSharing: TextSharing;
   readonly files: Files;
 }

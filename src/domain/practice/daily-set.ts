@@ -6,7 +6,7 @@ export const MORNING_EVENING_CHAPTER_ID = 27;
 export const SLEEP_CHAPTER_ID = 28;
 
 /** In the order of a day. */
-export const DAILY_SET_IDS = [
+export const BOOK_SET_IDS = [
   'waking',
   'fajr',
   'morning',
@@ -16,11 +16,11 @@ export const DAILY_SET_IDS = [
   'maghrib',
   'isha',
   'sleep',
-  'personal',
 ] as const;
+export const DAILY_SET_IDS = [...BOOK_SET_IDS, 'personal'] as const;
 
 export type DailySetId = (typeof DAILY_SET_IDS)[number];
-export type BookSetId = Exclude<DailySetId, 'personal'>;
+export type BookSetId = (typeof BOOK_SET_IDS)[number];
 
 /** A chapter as it is read on one occasion. */
 export interface ChapterView {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Chapter } from '@/domain/book/book';
+import { type Chapter, getChapterTitle } from '@/domain/book/book';
 import type { Language } from '@/domain/language';
 import { localizeDigits } from '@/domain/text/digits';
 import { useTheme } from '@/ui/theme';
@@ -17,7 +17,7 @@ export function useLocalization(): Localization {
     () => ({
       language,
       formatNumber: (value) => localizeDigits(value, language),
-      getChapterTitle: (chapter) => (language === 'ar' ? chapter.titleAr : chapter.titleEn),
+      getChapterTitle: (chapter) => getChapterTitle(chapter, language),
     }),
     [language],
   );
