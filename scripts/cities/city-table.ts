@@ -1,5 +1,6 @@
 import type { CityRow, CityTable } from '@/domain/cities/city';
 import { createSearchKey } from '@/domain/cities/search-key';
+import { roundCoordinate } from '@/domain/prayer/prayer-settings';
 
 import { isArabic, resolveCityNames } from './city-names';
 import { createCountry } from './countries';
@@ -14,8 +15,6 @@ const ARAB_COUNTRY_CODES = new Set(
 const CAPITAL_FEATURE_CODES = new Set(['PPLC', 'PPLA']);
 // Districts of a city, and historical, abandoned and destroyed places.
 const EXCLUDED_FEATURE_CODES = new Set(['PPLX', 'PPLH', 'PPLQ', 'PPLW']);
-// 0.01 degrees of longitude shift a prayer time by 2.4 seconds.
-const COORDINATE_DECIMALS = 2;
 
 export function buildCityTable(allCities: readonly GeoNamesCity[], namesYaml: string): CityTable {
   const namesByCity = resolveCityNames(namesYaml, allCities);
@@ -33,8 +32,8 @@ export function buildCityTable(allCities: readonly GeoNamesCity[], namesYaml: st
       ambiguousCities.has(city) ? city.region : '',
       countryCodes.indexOf(city.countryCode),
       timeZones.indexOf(city.timeZone),
-      Number(city.latitude.toFixed(COORDINATE_DECIMALS)),
-      Number(city.longitude.toFixed(COORDINATE_DECIMALS)),
+      roundCoordinate(city.latitude),
+      roundCoordinate(city.longitude),
     ];
   });
   return { countries: countryCodes.map(createCountry), timeZones, rows };

@@ -10,6 +10,8 @@ import { FavouritesService } from './favourites-service';
 import { FreeCounterService } from './free-counter-service';
 import { LibraryService } from './library-service';
 import { PersonalSetService } from './personal-set-service';
+import { PrayerService } from './prayer-service';
+import { RecordService } from './record-service';
 import { PracticeService } from './practice-service';
 import { RecitationPositionService } from './recitation-position-service';
 import { SettingsService } from './settings-service';
@@ -24,6 +26,8 @@ export class Services {
   readonly freeCounter: FreeCounterService;
   readonly library: LibraryService;
   readonly personalSet: PersonalSetService;
+  readonly prayer: PrayerService;
+  readonly record: RecordService;
   readonly practice: PracticeService;
   readonly recitationPositions: RecitationPositionService;
   readonly settings: SettingsService;
@@ -41,6 +45,8 @@ export class Services {
     this.freeCounter = new FreeCounterService(store, this.time, tapFeedback);
     this.practice = new PracticeService(store, this.library, this.time);
     this.recitationPositions = new RecitationPositionService(store, this.practice);
+    this.prayer = new PrayerService(store, ports);
+    this.record = new RecordService(store);
     this.favourites = new FavouritesService(store, ports.clock, this.library);
     this.personalSet = new PersonalSetService(store, this.library);
   }

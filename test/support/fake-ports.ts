@@ -2,6 +2,7 @@ import type { Language } from '@/domain/language';
 import type { Clock } from '@/domain/ports/clock';
 import type { Device } from '@/domain/ports/device';
 import type { Feedback } from '@/domain/ports/feedback';
+import type { Locator, LocatorResult } from '@/domain/ports/locator';
 
 import { FakeFiles } from './fake-files';
 import type { TextSharing } from '@/domain/ports/text-sharing';
@@ -62,11 +63,18 @@ export class FakeTextSharing implements TextSharing {
   copyText = async (text: string) => void this.copiedTexts.push(text);
 }
 
+export class FakeLocator implements Locator {
+  result: LocatorResult | Promise<LocatorResult> = { status: 'denied' };
+
+  requestPosition = async () => this.result;
+}
+
 export function createFakePorts() {
   return {
     clock: new FakeClock(),
     device: new FakeDevice(),
     feedback: new FakeFeedback(),
+    locator: new FakeLocator(),
     textSharing: new FakeTextSharing(),
     files: new FakeFiles(),
   };

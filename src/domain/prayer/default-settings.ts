@@ -1,6 +1,7 @@
 import {
   CALCULATION_METHODS,
   type CalculationMethod,
+  NO_OFFSETS,
   type PrayerLocation,
   type PrayerSettings,
 } from './prayer-settings';
@@ -36,6 +37,22 @@ export function createDefaultPrayerSettings(
     location,
     method: method ?? FALLBACK_METHOD,
     asrSchool: HANAFI_ASR_COUNTRY_CODES.includes(countryCode) ? 'hanafi' : 'standard',
-    offsetMinutes: { fajr: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 0 },
+    offsetMinutes: NO_OFFSETS,
   };
+}
+
+/**
+ * A move within a country keeps every setting. In another country the method and offsets reset,
+ * since they match a local timetable, while an Asr school that the reader chose is kept.
+ */
+export function relocateSettings(
+  previous: PrayerSettings,
+  location: PrayerLocation,
+  countryCodes: { readonly from: string; readonly to: string },
+): PrayerSettings {
+  if (countryCodes.from === countryCodes.to) return { ...previous, location };
+  const previousDefaults = createDefaultPrayerSettings(previous.location, countryCodes.from);
+  const defaults = createDefaultPrayerSettings(location, countryCodes.to);
+  const hasChosenSchool = previous.asrSchool !== previousDefaults.asrSchool;
+  return hasChosenSchool ? { ...defaults, asrSchool: previous.asrSchool } : defaults;
 }
