@@ -1,6 +1,11 @@
 import type { Item } from '@/domain/book/item';
 import { combineObservables, deriveObservable, type Observable } from '@/domain/observable';
-import { type PersonalSetEntry, sortEntries } from '@/domain/personal-set/personal-set';
+import {
+  insertEntry,
+  type PersonalSetEntry,
+  reinsertEntry,
+  sortEntries,
+} from '@/domain/personal-set/personal-set';
 import { personalSetTable } from '@/storage/reader-tables';
 import type { Store } from '@/storage/store';
 
@@ -34,12 +39,35 @@ export class PersonalSetService {
     });
   }
 
-  /** Resolves with the removed entry. */
+  /** Resolves with the removed entry, which `restoreEntry` puts back at its old index. */
   removeItem(itemId: number): Promise<PersonalSetEntry | undefined> {
     return this.store.write((transaction) => {
       const entry = transaction.get(personalSetTable, itemId);
       transaction.remove(personalSetTable, itemId);
       return entry;
+    });
+  }
+
+  restoreEntry(entry: PersonalSetEntry): Promise<void> {
+    return this.store.write((transaction) => {
+      const entries = transaction.getAll(personalSetTable);
+      transaction.replaceAll(personalSetTable, reinsertEntry(entries, entry));
+    });
+  }
+
+  moveItem(itemId: number, index: number): Promise<void> {
+    return this.store.write((transaction) => {
+      const entry = transaction.get(personalSetTable, itemId);
+      if (!entry) return;
+      const entries = transaction.getAll(personalSetTable);
+      transaction.replaceAll(personalSetTable, insertEntry(entries, entry, index));
+    });
+  }
+
+  setRepeat(itemId: number, repeat: number): Promise<void> {
+    return this.store.write((transaction) => {
+      const entry = transaction.get(personalSetTable, itemId);
+      if (entry) transaction.put(personalSetTable, { ...entry, repeat });
     });
   }
 }

@@ -6,6 +6,7 @@ import type { TextSharing } from '@/domain/ports/text-sharing';
 import type { Store } from '@/storage/store';
 
 import { CountingService } from './counting-service';
+import { CustomItemsService } from './custom-items-service';
 import { FavouritesService } from './favourites-service';
 import { FreeCounterService } from './free-counter-service';
 import { LibraryService } from './library-service';
@@ -21,6 +22,7 @@ import { TimeService } from './time-service';
 /** Constructed before the first screen, so constructors only wire: work belongs in `start`. */
 export class Services {
   readonly counting: CountingService;
+  readonly customItems: CustomItemsService;
   readonly device: Device;
   readonly favourites: FavouritesService;
   readonly freeCounter: FreeCounterService;
@@ -47,6 +49,7 @@ export class Services {
     this.recitationPositions = new RecitationPositionService(store, this.practice);
     this.prayer = new PrayerService(store, ports);
     this.record = new RecordService(store);
+    this.customItems = new CustomItemsService(store, ports.clock, this.library);
     this.favourites = new FavouritesService(store, ports.clock, this.library);
     this.personalSet = new PersonalSetService(store, this.library);
   }

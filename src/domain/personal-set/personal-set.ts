@@ -8,3 +8,23 @@ export interface PersonalSetEntry {
 export function sortEntries(entries: Iterable<PersonalSetEntry>): PersonalSetEntry[] {
   return [...entries].sort((a, b) => a.position - b.position);
 }
+
+/** Renumbers `entries` with `entry` at `index`, which is clamped. An entry of the same item is replaced. */
+export function insertEntry(
+  entries: readonly PersonalSetEntry[],
+  entry: PersonalSetEntry,
+  index: number,
+): PersonalSetEntry[] {
+  const ordered = sortEntries(entries).filter(({ itemId }) => itemId !== entry.itemId);
+  ordered.splice(Math.max(0, index), 0, entry);
+  return ordered.map((current, position) => ({ ...current, position }));
+}
+
+/** Puts a removed `entry` back, before any entry that has taken its position since. */
+export function reinsertEntry(
+  entries: readonly PersonalSetEntry[],
+  entry: PersonalSetEntry,
+): PersonalSetEntry[] {
+  const index = entries.filter(({ position }) => position < entry.position).length;
+  return insertEntry(entries, entry, index);
+}
