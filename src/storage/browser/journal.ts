@@ -10,6 +10,18 @@ interface JournalEntry {
 
 type JournalEntries = Readonly<Record<string, JournalEntry>>;
 
+/** Throws unless each entry is a removal, or a row that has the entry's key. */
+function parseEntries(text: string, { tables }: DatabaseDefinition): JournalEntries {
+  const entries = JSON.parse(text) as JournalEntries;
+  for (const { tableName, key, row } of Object.values(entries)) {
+    const table = tables.find(({ name }) => name === tableName);
+    if (table && row !== null && table.getKey(row) !== key) {
+      throw new Error(`Invalid journal entry for table "${tableName}" and key "${key}"`);
+    }
+  }
+  return entries;
+}
+
 /** The latest value of each row that IndexedDB lacks. localStorage is written synchronously. */
 export class Journal {
   private readonly storageKey: string;
@@ -17,7 +29,7 @@ export class Journal {
 
   constructor(private readonly definition: DatabaseDefinition) {
     this.storageKey = `${definition.name}.journal`;
-    this.entries = JSON.parse(localStorage.getItem(this.storageKey) ?? '{}') as JournalEntries;
+    this.entries = this.readEntries();
   }
 
   getChanges(): RowChange[] {
@@ -46,5 +58,18 @@ export class Journal {
   clear(): void {
     localStorage.removeItem(this.storageKey);
     this.entries = {};
+  }
+
+  private readEntries(): JournalEntries {
+    const text = localStorage.getItem(this.storageKey) ?? '{}';
+    try {
+      return parseEntries(text, this.definition);
+    } catch (error) {
+      // A corrupt journal must not block the rows in IndexedDB, so it moves to another key.
+      console.error(error);
+      localStorage.removeItem(this.storageKey);
+      localStorage.setItem(`${this.storageKey}.corrupt`, text);
+      return {};
+    }
   }
 }

@@ -43,6 +43,7 @@ export class JournaledConnection implements Connection {
       journal,
       lockSignal,
     );
+    lockSignal.throwIfAborted();
     const unsavedChanges = journal.getChanges();
     if (unsavedChanges.length > 0) await connection.commit(unsavedChanges);
     return connection;
@@ -61,6 +62,8 @@ export class JournaledConnection implements Connection {
       row: memory.getRow(table, key),
     }));
     await memory.commit(changes);
+    // Another tab can have taken over the journal during the await.
+    this.lockSignal.throwIfAborted();
     this.commitCount += 1;
     if (this.journal.tryAppend(changes)) return this.scheduleCheckpoint();
 

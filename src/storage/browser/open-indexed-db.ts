@@ -6,8 +6,12 @@ import {
 } from '@/storage/watermelon/database-definition';
 import { WatermelonConnection } from '@/storage/watermelon/watermelon-connection';
 
+import { StrictIndexedDbAdapter } from './strict-indexed-db-adapter';
+
+// An IndexedDB request can stay pending for ever, for example behind a frozen tab's transaction.
+export const OPEN_TIMEOUT_MS = 20_000;
+
 interface Loki {
-  readonly persistenceAdapter: { readonly mode?: string };
   saveDatabase(callback: (error?: unknown) => void): void;
 }
 
@@ -17,22 +21,35 @@ export interface IndexedDbDatabase {
   save(): Promise<void>;
 }
 
-export async function openIndexedDb(definition: DatabaseDefinition): Promise<IndexedDbDatabase> {
-  const adapter = new LokiJSAdapter({
-    ...getAdapterOptions(definition),
-    useWebWorker: false,
-    useIncrementalIndexedDB: true,
+function loadIntoMemory(definition: DatabaseDefinition): Promise<WatermelonConnection> {
+  const extraLokiOptions = {
+    // Also rules out the in-memory adapter that WatermelonDB substitutes when IndexedDB fails.
+    adapter: new StrictIndexedDbAdapter(),
     // Autosave reports no failures, and would keep running in a tab that has lost the lock.
-    extraLokiOptions: { autosave: false },
+    autosave: false,
+  };
+  return new Promise((resolve, reject) => {
+    const adapter = new LokiJSAdapter({
+      ...getAdapterOptions(definition),
+      useWebWorker: false,
+      useIncrementalIndexedDB: true,
+      extraLokiOptions,
+      onSetUpError: reject,
+    });
+    const timer = setTimeout(() => {
+      reject(new Error(`Database "${definition.name}" did not open in ${OPEN_TIMEOUT_MS} ms`));
+    }, OPEN_TIMEOUT_MS);
+    WatermelonConnection.open(adapter, definition.tables)
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
   });
-  const memory = await WatermelonConnection.open(adapter, definition.tables);
+}
+
+export async function openIndexedDb(definition: DatabaseDefinition): Promise<IndexedDbDatabase> {
+  const memory = await loadIntoMemory(definition);
   const loki = await new Promise<Loki>((resolve, reject) => {
     memory.database.adapter.unsafeExecute({ loki: resolve }).catch(reject);
   });
-  // When IndexedDB fails to open, WatermelonDB silently substitutes an in-memory database.
-  if (loki.persistenceAdapter.mode !== 'incremental') {
-    throw new Error(`IndexedDB is unavailable for database "${definition.name}"`);
-  }
   const save = (): Promise<void> =>
     new Promise((resolve, reject) => {
       loki.saveDatabase((cause) => {

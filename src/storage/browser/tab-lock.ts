@@ -3,6 +3,8 @@ import { DatabaseLockedError } from '@/storage/storage';
 // A reloading page can ask for the lock before its previous instance has released it.
 const LOCK_TIMEOUT_MS = 1500;
 
+const CONTENTION_ERROR_NAMES = ['AbortError', 'TimeoutError'];
+
 /**
  * Holds the lock `name` for the life of the page, since two tabs would overwrite each other's
  * database. The returned signal aborts when another tab takes the lock over.
@@ -17,7 +19,9 @@ export function acquireTabLock(name: string, shouldTakeOver: boolean): Promise<A
           resolve(controller.signal);
           await new Promise(() => {});
         })
-        .catch(() => {
+        .catch((cause: DOMException) => {
+          // A browser that blocks site data rejects with SecurityError, with no other tab involved.
+          if (!CONTENTION_ERROR_NAMES.includes(cause.name)) return reject(cause);
           const error = new DatabaseLockedError(`Lock "${name}" is held by another tab`);
           controller.abort(error);
           reject(error);

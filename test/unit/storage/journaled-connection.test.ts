@@ -1,3 +1,4 @@
+import { OPEN_TIMEOUT_MS } from '@/storage/browser/open-indexed-db';
 import { READER_DATABASE } from '@/storage/reader-database';
 import { favouritesTable } from '@/storage/reader-tables';
 
@@ -51,4 +52,87 @@ test('an older release refuses a newer database instead of emptying it', async (
   expect((await openBrowserDatabase(newerDefinition)).getRows(favouritesTable)).toEqual([
     FAVOURITE,
   ]);
+});
+
+test('an open that IndexedDB never answers times out', async () => {
+  jest.useFakeTimers();
+  jest.spyOn(indexedDB, 'open').mockReturnValue(new IDBOpenDBRequest());
+
+  const pendingOpen = openBrowserDatabase(definition);
+  jest.advanceTimersByTime(OPEN_TIMEOUT_MS);
+  jest.useRealTimers();
+
+  await expect(pendingOpen).rejects.toThrow('did not open');
+});
+
+describe('with a row saved to IndexedDB', () => {
+  const getJournalKey = () => `${definition.name}.journal`;
+  const readStoredFavourites = async () =>
+    (await openBrowserDatabase(definition)).getRows(favouritesTable);
+
+  beforeEach(async () => {
+    const connection = await openBrowserDatabase(definition);
+    jest.spyOn(localStorage, 'setItem').mockImplementationOnce(throwQuotaError);
+    await connection.commit(CHANGES);
+    jest.spyOn(console, 'error').mockImplementation();
+  });
+
+  test('a failed read rejects the open and erases nothing', async () => {
+    const { getAllKeys } = IDBObjectStore.prototype;
+    jest.spyOn(IDBObjectStore.prototype, 'getAllKeys').mockImplementationOnce(function (
+      this: IDBObjectStore,
+    ) {
+      const request = getAllKeys.call(this);
+      this.transaction.abort();
+      return request;
+    });
+
+    const [result] = await Promise.allSettled([openBrowserDatabase(definition)]);
+
+    expect(await readStoredFavourites()).toEqual([FAVOURITE]);
+    expect(result.status).toBe('rejected');
+  });
+
+  test.each([
+    '{"favourites/11":{"tableName":"favou',
+    '',
+    'null',
+    '[null]',
+    '{"favourites/751":{"tableName":"favourites","key":751}}',
+    '{"favourites/751":{"tableName":"favourites","key":751,"row":{}}}',
+  ])('the database opens with the corrupt journal %j', async (journalText) => {
+    localStorage.setItem(getJournalKey(), journalText);
+
+    expect(await readStoredFavourites()).toEqual([FAVOURITE]);
+  });
+
+  test('a corrupt journal is kept under another key', async () => {
+    localStorage.setItem(getJournalKey(), '{"favou');
+
+    await openBrowserDatabase(definition);
+
+    expect(localStorage.getItem(getJournalKey())).toBeNull();
+    expect(localStorage.getItem(`${getJournalKey()}.corrupt`)).toBe('{"favou');
+  });
+
+  test('a commit that loses the lock midway leaves the journal to the new owner', async () => {
+    const connection = await openBrowserDatabase(definition);
+
+    const [commit] = await Promise.allSettled([
+      connection.commit([{ table: favouritesTable, key: FAVOURITE.itemId, row: null }]),
+      openBrowserDatabase(definition),
+    ]);
+
+    expect(commit.status).toBe('rejected');
+    expect(await readStoredFavourites()).toEqual([FAVOURITE]);
+  });
+
+  test('an open that loses the lock midway rejects', async () => {
+    const [firstOpen] = await Promise.allSettled([
+      openBrowserDatabase(definition),
+      openBrowserDatabase(definition),
+    ]);
+
+    expect(firstOpen.status).toBe('rejected');
+  });
 });
