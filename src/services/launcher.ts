@@ -1,7 +1,8 @@
 import { createObservable, type Unsubscribe } from '@/domain/observable';
 import type { Ports } from '@/domain/ports/ports';
 import { loadBook, type LoadedBook } from '@/storage/book/load-book';
-import { type Connection, UNAVAILABLE_CONNECTION } from '@/storage/connection';
+import { UNAVAILABLE_CONNECTION } from '@/storage/connection';
+import { prayerSettingsTable, settingsTable } from '@/storage/reader-tables';
 import { DatabaseLockedError, type Storage } from '@/storage/storage';
 import { Store } from '@/storage/store';
 
@@ -27,18 +28,29 @@ export class Launcher {
   /** Null until the first launch has finished. */
   readonly current = createObservable<Launch | null>(null);
   private loadedBook: LoadedBook | undefined;
+  private pendingLaunch: Promise<void> | undefined;
 
   constructor(private readonly dependencies: AppDependencies) {}
 
-  /** Rejects only when the book itself cannot be loaded. */
-  async launchApp({ shouldTakeOver = false } = {}): Promise<void> {
+  /**
+   * Takes the database over if the current launch is locked. Rejects only when the book itself
+   * cannot be loaded. Concurrent calls share one launch, so that there is never a second writer.
+   */
+  launchApp(): Promise<void> {
+    this.pendingLaunch ??= this.runLaunch().finally(() => {
+      this.pendingLaunch = undefined;
+    });
+    return this.pendingLaunch;
+  }
+
+  private async runLaunch(): Promise<void> {
     const { storage, ports } = this.dependencies;
-    const [loadedBook, { connection, databaseStatus }] = await Promise.all([
+    const [loadedBook, { store, databaseStatus }] = await Promise.all([
       this.loadedBook ?? loadBook(storage),
-      this.openReaderDatabase(shouldTakeOver),
+      this.openReaderStore(),
     ]);
     this.loadedBook = loadedBook;
-    const services = new Services(loadedBook.book, new Store(connection), ports);
+    const services = new Services(loadedBook.book, store, ports);
     const startBackgroundWork = (): Unsubscribe => {
       // Without the reader's rows, a sync would cancel every scheduled reminder.
       if (databaseStatus !== 'open') return services.startReadOnly();
@@ -48,23 +60,24 @@ export class Launcher {
     this.current.set({ databaseStatus, services, startBackgroundWork });
   }
 
-  private async openReaderDatabase(
-    shouldTakeOver: boolean,
-  ): Promise<{ connection: Connection; databaseStatus: DatabaseStatus }> {
+  private async openReaderStore(): Promise<{ store: Store; databaseStatus: DatabaseStatus }> {
+    const { storage } = this.dependencies;
+    const shouldTakeOver = this.current.get()?.databaseStatus === 'locked';
     const onLockLost = (): void => {
       const launch = this.current.get();
       if (launch) this.current.set({ ...launch, databaseStatus: 'locked' });
     };
     try {
-      const connection = await this.dependencies.storage.openReaderDatabase({
-        shouldTakeOver,
-        onLockLost,
-      });
-      return { connection, databaseStatus: 'open' };
+      const store = new Store(await storage.openReaderDatabase({ shouldTakeOver, onLockLost }));
+      // Rows are decoded on first read. Every screen needs these, so a corrupt one fails the open.
+      store.getAll(settingsTable);
+      store.getAll(prayerSettingsTable);
+      return { store, databaseStatus: 'open' };
     } catch (error) {
       const isLocked = error instanceof DatabaseLockedError;
       if (!isLocked) console.error(error);
-      return { connection: UNAVAILABLE_CONNECTION, databaseStatus: isLocked ? 'locked' : 'failed' };
+      const store = new Store(UNAVAILABLE_CONNECTION);
+      return { store, databaseStatus: isLocked ? 'locked' : 'failed' };
     }
   }
 }

@@ -15,11 +15,10 @@ export function createApp(dependencies: AppDependencies, routes: RouteContext): 
   const launcher = new Launcher(dependencies);
   const status = createObservable<'loading' | 'ready' | 'failed'>('loading');
 
-  const loadApp = (): void => {
-    const shouldTakeOver = launcher.current.get()?.databaseStatus === 'locked';
+  const loadApp = (): Promise<void> => {
     // The book is still readable in the system's fonts.
     const fontsLoaded = loadFonts().catch(console.error);
-    Promise.all([launcher.launchApp({ shouldTakeOver }), fontsLoaded]).then(
+    return Promise.all([launcher.launchApp(), fontsLoaded]).then(
       () => status.set('ready'),
       (error: unknown) => {
         console.error(error);
@@ -27,7 +26,7 @@ export function createApp(dependencies: AppDependencies, routes: RouteContext): 
       },
     );
   };
-  loadApp();
+  void loadApp();
 
   return function App(): ReactElement | null {
     const currentStatus = useObservable(status);
@@ -36,7 +35,7 @@ export function createApp(dependencies: AppDependencies, routes: RouteContext): 
     if (launch) return <LaunchedApp launch={launch} routes={routes} onRetry={loadApp} />;
     return (
       <AppearanceProvider language={device.getLanguage()} theme="system" device={device}>
-        <UnexpectedFailure onRetry={loadApp} />
+        <UnexpectedFailure onRetry={() => void loadApp()} />
       </AppearanceProvider>
     );
   };

@@ -7,10 +7,11 @@ import { Button } from '@/ui/button';
 
 import { FailureScreen } from './failure-screen';
 import { RetryDatabaseContext } from './read-only-notice';
+import { RetryDatabaseButton } from './retry-database-button';
 
 interface DatabaseGateProps {
   readonly status: DatabaseStatus;
-  readonly onRetry: () => void;
+  readonly onRetry: () => Promise<void>;
   readonly children: ReactNode;
 }
 
@@ -26,7 +27,7 @@ export function DatabaseGate({ status, onRetry, children }: DatabaseGateProps): 
         title={t`The app is open in another tab`}
         message={t`It runs in one tab at a time, so that no count is lost.`}
       >
-        <Button label={t`Use it here`} onPress={onRetry} />
+        <Button label={t`Use it here`} onPress={() => void onRetry()} />
       </FailureScreen>
     );
   }
@@ -36,7 +37,7 @@ export function DatabaseGate({ status, onRetry, children }: DatabaseGateProps): 
         title={t`Your saved data could not be opened`}
         message={t`Nothing has been erased. You can still read the book, but nothing can be saved for now.`}
       >
-        <Button label={t`Try again`} onPress={onRetry} />
+        <RetryDatabaseButton onRetry={onRetry} />
         <Button
           variant="secondary"
           label={t`Read the book`}

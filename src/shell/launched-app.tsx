@@ -8,13 +8,14 @@ import { runAfterPaint } from '@/ui/run-after-paint';
 
 import { AppearanceProvider } from './appearance-provider';
 import { DatabaseGate } from './database-gate';
+import { ErrorBoundary } from './error-boundary';
 
 export type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
 
 interface LaunchedAppProps {
   readonly launch: Launch;
   readonly routes: RouteContext;
-  readonly onRetry: () => void;
+  readonly onRetry: () => Promise<void>;
 }
 
 const Router = memo(ExpoRoot);
@@ -36,7 +37,9 @@ export function LaunchedApp({ launch, routes, onRetry }: LaunchedAppProps): Reac
     <AppearanceProvider language={language} theme={theme} device={services.device}>
       <DatabaseGate status={databaseStatus} onRetry={onRetry}>
         <ServicesContext value={services}>
-          <Router context={routes} />
+          <ErrorBoundary>
+            <Router context={routes} />
+          </ErrorBoundary>
         </ServicesContext>
       </DatabaseGate>
     </AppearanceProvider>

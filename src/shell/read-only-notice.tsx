@@ -2,12 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { createContext, type ReactElement, use } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { COLUMN_STYLE } from '@/ui/tokens';
 
+import { RetryDatabaseButton } from './retry-database-button';
+
 /** Null while the reader's database is open. */
-export const RetryDatabaseContext = createContext<(() => void) | null>(null);
+export const RetryDatabaseContext = createContext<(() => Promise<void>) | null>(null);
 
 export function ReadOnlyNotice(): ReactElement | null {
   const { t } = useLingui();
@@ -16,7 +17,7 @@ export function ReadOnlyNotice(): ReactElement | null {
   return (
     <View style={COLUMN_STYLE}>
       <Notice isWarning message={t`Your saved data could not be opened`}>
-        <Button variant="secondary" label={t`Try again`} onPress={retryDatabase} />
+        <RetryDatabaseButton variant="secondary" onRetry={retryDatabase} />
       </Notice>
     </View>
   );

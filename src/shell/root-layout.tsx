@@ -7,7 +7,7 @@ import { hideToast } from '@/ui/toast';
 import { ToastHost } from '@/ui/toast-host';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
 
-import { renderInBoundary } from './screen-boundary';
+import { renderInBoundary } from './error-boundary';
 
 // Clears both the tab bar and a screen's bottom bar.
 const TOAST_OFFSET = 76;

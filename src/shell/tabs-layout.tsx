@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { hideToast } from '@/ui/toast';
 
-import { renderInBoundary } from './screen-boundary';
+import { renderInBoundary } from './error-boundary';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactElement {

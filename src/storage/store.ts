@@ -1,6 +1,6 @@
 import { createObservable, deriveObservable, type Observable } from '@/domain/observable';
 
-import type { Connection, RowChange } from './connection';
+import { type Connection, type RowChange, UNAVAILABLE_CONNECTION } from './connection';
 import type { RowKey, Table } from './table';
 import { type RowReader, Transaction } from './transaction';
 
@@ -18,6 +18,11 @@ export class Store implements RowReader {
   private isWriting = false;
 
   constructor(private readonly connection: Connection) {}
+
+  /** False when the database failed to open, and every table therefore reads as empty. */
+  isOpen(): boolean {
+    return this.connection !== UNAVAILABLE_CONNECTION;
+  }
 
   get<Row extends object, Key extends RowKey>(table: Table<Row, Key>, key: Key): Row | undefined {
     return this.getSnapshot(table).get(key);

@@ -4,18 +4,20 @@ import { navigateToIndex } from '@/features/common/navigation';
 
 import { UnexpectedFailure } from './unexpected-failure';
 
-interface ScreenBoundaryProps {
+interface ErrorBoundaryProps {
+  /** Omitted around the router itself, which cannot navigate once it has failed. */
+  readonly onOpenIndex?: () => void;
   readonly children: ReactNode;
 }
 
-interface ScreenBoundaryState {
+interface ErrorBoundaryState {
   readonly hasFailed: boolean;
 }
 
-class ScreenBoundary extends Component<ScreenBoundaryProps, ScreenBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state = { hasFailed: false };
 
-  static getDerivedStateFromError(): ScreenBoundaryState {
+  static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasFailed: true };
   }
 
@@ -24,13 +26,13 @@ class ScreenBoundary extends Component<ScreenBoundaryProps, ScreenBoundaryState>
     return (
       <UnexpectedFailure
         onRetry={() => this.setState({ hasFailed: false })}
-        onOpenIndex={navigateToIndex}
+        onOpenIndex={this.props.onOpenIndex}
       />
     );
   }
 }
 
 /** A navigator's `screenLayout`: an error in one screen leaves the others running. */
-export function renderInBoundary({ children }: ScreenBoundaryProps): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
+export function renderInBoundary({ children }: ErrorBoundaryProps): ReactElement {
+  return <ErrorBoundary onOpenIndex={navigateToIndex}>{children}</ErrorBoundary>;
 }
