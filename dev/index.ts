@@ -3,9 +3,30 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { createPorts } from '@/platform/create-ports';
+import type { AppDependencies } from '@/services/launcher';
 import { createApp } from '@/shell/create-app';
 import { createStorage } from '@/storage/create-storage';
 
-const dependencies = { storage: createStorage(), ports: createPorts() };
+import { installLinkControls } from './link-controls';
+import { LocalAdSlot } from './local-ad-slot';
+import { LocalBilling } from './local-billing';
+
+const storage = createStorage();
+const ports = createPorts();
+const billing = new LocalBilling(ports.clock);
+const adSlot = new LocalAdSlot();
+installLinkControls(billing, adSlot);
+
+const dependencies: AppDependencies = {
+  storage: {
+    ...storage,
+    async openReaderDatabase(options) {
+      const connection = await storage.openReaderDatabase(options);
+      billing.loadSavedPurchase(connection);
+      return connection;
+    },
+  },
+  ports: { ...ports, billing, adSlot },
+};
 
 registerRootComponent(createApp(dependencies, require.context('../src/app')));

@@ -69,6 +69,6 @@ export function combineObservables<Values extends readonly unknown[]>(
   };
 }
 
-export function combineUnsubscribes(unsubscribes: readonly Unsubscribe[]): Unsubscribe {
-  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+export function combineUnsubscribes(unsubscribes: readonly (Unsubscribe | undefined)[]): Unsubscribe {
+  return () => unsubscribes.forEach((unsubscribe) => unsubscribe?.());
 }

@@ -4,12 +4,14 @@ import { createClock } from './clock';
 import { createDevice } from './device';
 import { requestPosition } from './locator';
 import { createFiles } from './files';
+import { createNetwork } from './network';
 import { createTapSound } from './tap-sound';
 import { createTextSharing } from './text-sharing';
 import { playTick, vibrate } from './vibration';
 
 export function createPorts(): Ports {
   return {
+    network: createNetwork(),
     clock: createClock(),
     device: createDevice(),
     feedback: { vibrate, playTick, playTapSound: createTapSound() },

@@ -1,5 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { Linking } from 'react-native';
 
 import { LANGUAGES } from '@/domain/language';
 import type { Device } from '@/domain/ports/device';
@@ -24,5 +25,6 @@ export function createDevice(): Device {
     keepScreenAwake: () => keepScreenAwake(`screen-${++wakeLockCount}`),
     setWindowAppearance,
     hideSplashScreen: hide,
+    openUrl: (url) => Linking.openURL(url),
   };
 }

@@ -5,6 +5,7 @@ import type { Ports } from '@/domain/ports/ports';
 import type { TextSharing } from '@/domain/ports/text-sharing';
 import type { Store } from '@/storage/store';
 
+import { AdService } from './ad-service';
 import { CountingService } from './counting-service';
 import { CustomItemsService } from './custom-items-service';
 import { FavouritesService } from './favourites-service';
@@ -14,6 +15,7 @@ import { PersonalSetService } from './personal-set-service';
 import { PrayerService } from './prayer-service';
 import { RecordService } from './record-service';
 import { PracticeService } from './practice-service';
+import { PurchaseService } from './purchase-service';
 import { RecitationPositionService } from './recitation-position-service';
 import { SettingsService } from './settings-service';
 import { TapFeedback } from './tap-feedback';
@@ -21,6 +23,7 @@ import { TimeService } from './time-service';
 
 /** Constructed before the first screen, so constructors only wire: work belongs in `start`. */
 export class Services {
+  readonly ads: AdService | undefined;
   readonly counting: CountingService;
   readonly customItems: CustomItemsService;
   readonly device: Device;
@@ -31,6 +34,7 @@ export class Services {
   readonly prayer: PrayerService;
   readonly record: RecordService;
   readonly practice: PracticeService;
+  readonly purchases: PurchaseService | undefined;
   readonly recitationPositions: RecitationPositionService;
   readonly settings: SettingsService;
   readonly textSharing: TextSharing;
@@ -39,6 +43,8 @@ export class Services {
   constructor(book: Book, store: Store, ports: Ports) {
     this.device = ports.device;
     this.textSharing = ports.textSharing;
+    this.ads = ports.adSlot && new AdService(store, ports.adSlot, ports);
+    this.purchases = ports.billing && new PurchaseService(store, ports.billing, ports);
     this.library = new LibraryService(book, store);
     this.settings = new SettingsService(store, ports.device);
     this.time = new TimeService(store, ports);
@@ -57,7 +63,7 @@ export class Services {
   /** Starts background work. Called once the first screen has been painted. */
   start(): Unsubscribe {
     this.counting.removeOutdatedSessions().catch(console.error);
-    return combineUnsubscribes([this.startReadOnly()]);
+    return combineUnsubscribes([this.startReadOnly(), this.purchases?.start(), this.ads?.start()]);
   }
 
   /** Starts only the work that is safe while the reader's database is not open. */

@@ -1,7 +1,9 @@
 import type { Language } from '@/domain/language';
+import { createObservable } from '@/domain/observable';
 import type { Clock } from '@/domain/ports/clock';
 import type { Device } from '@/domain/ports/device';
 import type { Feedback } from '@/domain/ports/feedback';
+import type { NetworkStatus } from '@/domain/ports/network';
 import type { Locator, LocatorResult } from '@/domain/ports/locator';
 
 import { FakeFiles } from './fake-files';
@@ -28,6 +30,7 @@ export class FakeDevice implements Device {
   uses24HourClock = () => true;
   setWindowAppearance() {}
   hideSplashScreen() {}
+  async openUrl() {}
 
   subscribeToForeground(listener: () => void) {
     this.foregroundListeners.add(listener);
@@ -71,6 +74,7 @@ export class FakeLocator implements Locator {
 
 export function createFakePorts() {
   return {
+    network: { status: createObservable<NetworkStatus>('online') },
     clock: new FakeClock(),
     device: new FakeDevice(),
     feedback: new FakeFeedback(),

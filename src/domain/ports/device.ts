@@ -19,4 +19,6 @@ export interface Device {
   /** Styles what the system draws around the app: root view, keyboard, pickers, browser tab. */
   setWindowAppearance(appearance: WindowAppearance): void;
   hideSplashScreen(): void;
+  /** Opens `url` outside the app. Rejects when nothing on the device can open it. */
+  openUrl(url: string): Promise<void>;
 }

@@ -1,11 +1,19 @@
+import type { AdSlot } from './ad-slot';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Device } from './device';
 import type { Feedback } from './feedback';
 import type { Locator } from './locator';
 import type { Files } from './files';
+import type { Network } from './network';
 import type { TextSharing } from './text-sharing';
 
 export interface Ports {
+  /** Without it, the app shows no banner. */
+  readonly adSlot?: AdSlot;
+  /** Without it, the app offers no purchases. */
+  readonly billing?: Billing;
+  readonly network: Network;
   readonly clock: Clock;
   readonly device: Device;
   readonly feedback: Feedback;

@@ -5,6 +5,7 @@ import { type ReactElement, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Screen } from '@/features/common/screen';
+import { useServices } from '@/features/common/services-context';
 import { Page } from '@/ui/page';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
@@ -12,11 +13,13 @@ import { Section } from '@/ui/section';
 import { CounterSection } from './counter-section';
 import { LanguageSection } from './language-section';
 import { PracticeSection } from './practice-section';
+import { PurchasesSection } from './purchases-section';
 import { TextSection } from './text-section';
 import { ThemeSection } from './theme-section';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useLingui();
+  const { purchases } = useServices();
   const pageRef = useRef<ScrollView>(null);
   useScrollToTop(pageRef);
   return (
@@ -27,6 +30,7 @@ export function SettingsScreen(): ReactElement {
         <ThemeSection />
         <LanguageSection />
         <PracticeSection />
+        {purchases && <PurchasesSection purchases={purchases} />}
         <Section title={t`The app`}>
           <Row icon={Info} title={t`About`} onPress={() => router.push('/about')} />
         </Section>
