@@ -8,7 +8,15 @@ import { entitlementTable } from '@/storage/reader-tables';
 import { Store } from '@/storage/store';
 import { SINGLETON_KEY } from '@/storage/table';
 
-export const STORE_MODES = ['succeed', 'cancel', 'refuse', 'pending', 'late', 'hang', 'down'] as const;
+export const STORE_MODES = [
+  'succeed',
+  'cancel',
+  'refuse',
+  'pending',
+  'late',
+  'hang',
+  'down',
+] as const;
 export const ACCOUNT_STATES = ['nothing', 'monthly', 'annual', 'lifetime', 'expired'] as const;
 const PAYMENT_DELAY_MS = 15_000;
 

@@ -69,6 +69,8 @@ export function combineObservables<Values extends readonly unknown[]>(
   };
 }
 
-export function combineUnsubscribes(unsubscribes: readonly (Unsubscribe | undefined)[]): Unsubscribe {
+export function combineUnsubscribes(
+  unsubscribes: readonly (Unsubscribe | undefined)[],
+): Unsubscribe {
   return () => unsubscribes.forEach((unsubscribe) => unsubscribe?.());
 }

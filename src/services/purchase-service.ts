@@ -24,12 +24,7 @@ const STORE_TIMEOUT_MS = 10_000;
 
 /** `delayed`: the store has not yet answered a purchase, which may still succeed. */
 export type PurchaseOutcome =
-  | 'owned'
-  | 'notOwned'
-  | 'cancelled'
-  | 'pending'
-  | 'delayed'
-  | 'unavailable';
+  'owned' | 'notOwned' | 'cancelled' | 'pending' | 'delayed' | 'unavailable';
 
 /** Only an answer from the store changes the entitlement. A method rejects only if saving fails. */
 export class PurchaseService {

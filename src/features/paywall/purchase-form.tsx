@@ -27,7 +27,11 @@ interface PurchaseFormProps {
   readonly initialPlan: PlanId;
 }
 
-export function PurchaseForm({ purchases, products, initialPlan }: PurchaseFormProps): ReactElement {
+export function PurchaseForm({
+  purchases,
+  products,
+  initialPlan,
+}: PurchaseFormProps): ReactElement {
   const { t } = useLingui();
   const [selectedPlan, setSelectedPlan] = useState(initialPlan);
   const [outcome, setOutcome] = useState<ReportedOutcome | null>(null);

@@ -7,7 +7,13 @@ import { useServices } from '@/features/common/services-context';
 import { Button } from '@/ui/button';
 import { showToast } from '@/ui/toast';
 
-function ExternalLink({ label, url }: { readonly label: string; readonly url: string }): ReactElement {
+function ExternalLink({
+  label,
+  url,
+}: {
+  readonly label: string;
+  readonly url: string;
+}): ReactElement {
   const { t } = useLingui();
   const { device } = useServices();
   const openLink = (): void => {

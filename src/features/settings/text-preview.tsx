@@ -27,8 +27,8 @@ export function TextPreview(): ReactElement | null {
   } as const;
   if (!item) return null;
   return (
-    <View role="group" aria-label={t`Preview`} style={styles.preview} testID="text-preview">
-      <Passage item={item} align="center" testID="preview-passage" />
+    <View role="group" aria-label={t`Preview`} style={styles.preview}>
+      <Passage item={item} align="center" />
       {showTransliteration && (
         <Text {...commentaryProps} tone="accent">
           {item.transliteration}

@@ -7,6 +7,7 @@ import { TransliterationKey } from '@/features/common/transliteration-key';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
 
 import { FontPicker } from './font-picker';
@@ -18,6 +19,7 @@ export function TextSection(): ReactElement {
   const [isKeyOpen, setIsKeyOpen] = useState(false);
   return (
     <Section title={t`Text and font`}>
+      <Text aria-hidden style={styles.sizeLabel}>{t`Font size`}</Text>
       {/* Above the preview, whose growth would otherwise move the slider during a drag. */}
       <View style={styles.sizeControl}>
         <FontSizeControl />
@@ -40,6 +42,7 @@ export function TextSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  sizeLabel: { paddingHorizontal: PAGE_MARGIN, paddingTop: SPACE.xs },
   sizeControl: { paddingHorizontal: SPACE.sm },
   specimens: { gap: SPACE.md, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACE.sm },
 });

@@ -67,15 +67,18 @@ describe('the store is checked', () => {
     expect(purchases.entitlement.get().adsRemoved).toBe(true);
   });
 
-  test.each(['offline', 'unknown'] as const)('only once a network that was %s is online', async (status) => {
-    const { purchases, billing, ports, waitForWrites } = await createBillingServices();
-    ports.network.status.set(status);
-    purchases.start();
-    expect(billing.getEntitlement).not.toHaveBeenCalled();
-    ports.network.status.set('online');
-    await waitForWrites();
-    expect(billing.getEntitlement).toHaveBeenCalledTimes(1);
-  });
+  test.each(['offline', 'unknown'] as const)(
+    'only once a network that was %s is online',
+    async (status) => {
+      const { purchases, billing, ports, waitForWrites } = await createBillingServices();
+      ports.network.status.set(status);
+      purchases.start();
+      expect(billing.getEntitlement).not.toHaveBeenCalled();
+      ports.network.status.set('online');
+      await waitForWrites();
+      expect(billing.getEntitlement).toHaveBeenCalledTimes(1);
+    },
+  );
 
   test('on returning to the foreground', async () => {
     const { purchases, ports, waitForWrites } = await createBillingServices(MONTHLY);
