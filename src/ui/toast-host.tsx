@@ -12,7 +12,7 @@ import { hideToast, type ToastContent } from './toast';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from './tokens';
 import { useReducedMotion } from './use-reduced-motion';
 
-function ToastBody({ message, isError = false, action }: ToastContent): ReactElement {
+function ToastBody({ message, isError = false, isRaised, action }: ToastContent): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
   const handleAction = (): void => {
@@ -21,7 +21,7 @@ function ToastBody({ message, isError = false, action }: ToastContent): ReactEle
   };
   return (
     <View
-      style={[styles.toast, isError && styles.error]}
+      style={[styles.toast, isError && styles.error, isRaised && styles.raised]}
       role="region"
       aria-label={t`Message`}
       testID="toast"
@@ -74,6 +74,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.18)',
   },
+  raised: { marginBottom: MIN_TARGET_SIZE + SPACE.md },
   error: { borderColor: colors.danger },
   message: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 }));

@@ -3,6 +3,8 @@ import Toast from 'react-native-toast-message';
 export interface ToastContent {
   readonly message: string;
   readonly isError?: boolean;
+  /** Clears a BottomBar that sits on top of the tab bar. */
+  readonly isRaised?: boolean;
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 

@@ -1,0 +1,25 @@
+import type { ReactElement, Ref } from 'react';
+import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
+
+import { COLUMN_STYLE, SPACE } from './tokens';
+
+interface PageListProps<Row> extends FlatListProps<Row> {
+  readonly ref?: Ref<FlatList<Row>>;
+}
+
+/** A Page whose rows are virtualized. Each row is keyed by its `key` or `id`. */
+export function PageList<Row>(props: PageListProps<Row>): ReactElement {
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={8}
+      windowSize={5}
+      {...props}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...COLUMN_STYLE, flexGrow: 1, paddingBottom: SPACE.xl },
+});
