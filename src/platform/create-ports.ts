@@ -5,6 +5,7 @@ import { createDevice } from './device';
 import { requestPosition } from './locator';
 import { createFiles } from './files';
 import { createNetwork } from './network';
+import { createPictureSharing } from './picture-sharing';
 import { createTapSound } from './tap-sound';
 import { createTextSharing } from './text-sharing';
 import { playTick, vibrate } from './vibration';
@@ -16,6 +17,7 @@ export function createPorts(): Ports {
     device: createDevice(),
     feedback: { vibrate, playTick, playTapSound: createTapSound() },
     locator: { requestPosition },
+    pictureSharing: createPictureSharing(),
     textSharing: createTextSharing(),
     files: createFiles(),
   };

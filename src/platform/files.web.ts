@@ -2,17 +2,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { Files } from '@/domain/ports/files';
 
-// Safari reads the object URL only after the reader has allowed the download.
-const OBJECT_URL_LIFETIME_MS = 60_000;
+import { downloadFile } from './download-file';
 
 export function createFiles(): Files {
   return {
     async exportJsonFile(fileName, json) {
-      const link = document.createElement('a');
-      link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
-      link.download = fileName;
-      link.click();
-      setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+      downloadFile(new File([json], fileName, { type: 'application/json' }));
     },
 
     async pickFile(maxByteCount) {

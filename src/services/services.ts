@@ -1,6 +1,7 @@
 import type { Book } from '@/domain/book/book';
 import { combineUnsubscribes, type Unsubscribe } from '@/domain/observable';
 import type { Device } from '@/domain/ports/device';
+import type { PictureSharing } from '@/domain/ports/picture-sharing';
 import type { Ports } from '@/domain/ports/ports';
 import type { TextSharing } from '@/domain/ports/text-sharing';
 import type { Store } from '@/storage/store';
@@ -31,6 +32,7 @@ export class Services {
   readonly freeCounter: FreeCounterService;
   readonly library: LibraryService;
   readonly personalSet: PersonalSetService;
+  readonly pictureSharing: PictureSharing;
   readonly prayer: PrayerService;
   readonly record: RecordService;
   readonly practice: PracticeService;
@@ -42,6 +44,7 @@ export class Services {
 
   constructor(book: Book, store: Store, ports: Ports) {
     this.device = ports.device;
+    this.pictureSharing = ports.pictureSharing;
     this.textSharing = ports.textSharing;
     this.ads = ports.adSlot && new AdService(store, ports.adSlot, ports);
     this.purchases = ports.billing && new PurchaseService(store, ports.billing, ports);

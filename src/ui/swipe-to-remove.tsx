@@ -22,7 +22,8 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
   const [translateX] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
 
-  const getDeltaX = (event: GestureResponderEvent): number => event.nativeEvent.pageX - origin.current.x;
+  const getDeltaX = (event: GestureResponderEvent): number =>
+    event.nativeEvent.pageX - origin.current.x;
 
   const recordOrigin = ({ nativeEvent }: GestureResponderEvent): boolean => {
     origin.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
@@ -36,9 +37,11 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
 
   const resetPosition = (): void => {
     const useNativeDriver = Platform.OS !== 'web';
-    Animated.timing(translateX, { toValue: 0, duration: 120, useNativeDriver }).start(({ finished }) => {
-      if (finished) setIsSwiping(false);
-    });
+    Animated.timing(translateX, { toValue: 0, duration: 120, useNativeDriver }).start(
+      ({ finished }) => {
+        if (finished) setIsSwiping(false);
+      },
+    );
   };
 
   const handleGrant = (event: GestureResponderEvent): boolean => {
@@ -69,7 +72,9 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
           <Icon icon={Trash} tone="danger" />
         </View>
       )}
-      <Animated.View style={[styles.row, { transform: [{ translateX }] }]}>{children}</Animated.View>
+      <Animated.View style={[styles.row, { transform: [{ translateX }] }]}>
+        {children}
+      </Animated.View>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import type { NetworkStatus } from '@/domain/ports/network';
 import type { Locator, LocatorResult } from '@/domain/ports/locator';
 
 import { FakeFiles } from './fake-files';
+import { FakePictureSharing } from './fake-picture-sharing';
 import type { TextSharing } from '@/domain/ports/text-sharing';
 
 export class FakeClock implements Clock {
@@ -79,6 +80,7 @@ export function createFakePorts() {
     device: new FakeDevice(),
     feedback: new FakeFeedback(),
     locator: new FakeLocator(),
+    pictureSharing: new FakePictureSharing(),
     textSharing: new FakeTextSharing(),
     files: new FakeFiles(),
   };

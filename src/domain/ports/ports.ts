@@ -6,6 +6,7 @@ import type { Feedback } from './feedback';
 import type { Locator } from './locator';
 import type { Files } from './files';
 import type { Network } from './network';
+import type { PictureSharing } from './picture-sharing';
 import type { TextSharing } from './text-sharing';
 
 export interface Ports {
@@ -18,6 +19,7 @@ export interface Ports {
   readonly device: Device;
   readonly feedback: Feedback;
   readonly locator: Locator;
+  readonly pictureSharing: PictureSharing;
   readonly textSharing: TextSharing;
   readonly files: Files;
 }

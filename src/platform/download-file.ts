@@ -1,0 +1,11 @@
+// Safari reads the object URL only after the reader has allowed the download.
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+/** For browsers only. */
+export function downloadFile(file: File): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(file);
+  link.download = file.name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+}
