@@ -6,6 +6,7 @@ import { requestPosition } from './locator';
 import { createFiles } from './files';
 import { createNetwork } from './network';
 import { createPictureSharing } from './picture-sharing';
+import { createNotifier } from './notifier/create-notifier';
 import { createTapSound } from './tap-sound';
 import { createTextSharing } from './text-sharing';
 import { playTick, vibrate } from './vibration';
@@ -18,6 +19,7 @@ export function createPorts(): Ports {
     feedback: { vibrate, playTick, playTapSound: createTapSound() },
     locator: { requestPosition },
     pictureSharing: createPictureSharing(),
+    notifier: createNotifier(),
     textSharing: createTextSharing(),
     files: createFiles(),
   };

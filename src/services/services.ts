@@ -18,6 +18,8 @@ import { RecordService } from './record-service';
 import { PracticeService } from './practice-service';
 import { PurchaseService } from './purchase-service';
 import { RecitationPositionService } from './recitation-position-service';
+import { ReminderSync } from './reminders/reminder-sync';
+import { RemindersService } from './reminders/reminders-service';
 import { SettingsService } from './settings-service';
 import { TapFeedback } from './tap-feedback';
 import { TimeService } from './time-service';
@@ -38,6 +40,8 @@ export class Services {
   readonly practice: PracticeService;
   readonly purchases: PurchaseService | undefined;
   readonly recitationPositions: RecitationPositionService;
+  readonly reminders: RemindersService;
+  readonly reminderSync: ReminderSync;
   readonly settings: SettingsService;
   readonly textSharing: TextSharing;
   readonly time: TimeService;
@@ -58,6 +62,8 @@ export class Services {
     this.recitationPositions = new RecitationPositionService(store, this.practice);
     this.prayer = new PrayerService(store, ports);
     this.record = new RecordService(store);
+    this.reminderSync = new ReminderSync(store, ports, this);
+    this.reminders = new RemindersService(store, ports, this.reminderSync);
     this.customItems = new CustomItemsService(store, ports.clock, this.library);
     this.favourites = new FavouritesService(store, ports.clock, this.library);
     this.personalSet = new PersonalSetService(store, this.library);
@@ -66,7 +72,12 @@ export class Services {
   /** Starts background work. Called once the first screen has been painted. */
   start(): Unsubscribe {
     this.counting.removeOutdatedSessions().catch(console.error);
-    return combineUnsubscribes([this.startReadOnly(), this.purchases?.start(), this.ads?.start()]);
+    return combineUnsubscribes([
+      this.startReadOnly(),
+      this.reminderSync.start(),
+      this.purchases?.start(),
+      this.ads?.start(),
+    ]);
   }
 
   /** Starts only the work that is safe while the reader's database is not open. */

@@ -8,6 +8,7 @@ import type { Locator, LocatorResult } from '@/domain/ports/locator';
 
 import { FakeFiles } from './fake-files';
 import { FakePictureSharing } from './fake-picture-sharing';
+import { MemoryNotifier } from './memory-notifier';
 import type { TextSharing } from '@/domain/ports/text-sharing';
 
 export class FakeClock implements Clock {
@@ -74,13 +75,15 @@ export class FakeLocator implements Locator {
 }
 
 export function createFakePorts() {
+  const clock = new FakeClock();
   return {
     network: { status: createObservable<NetworkStatus>('online') },
-    clock: new FakeClock(),
+    clock,
     device: new FakeDevice(),
     feedback: new FakeFeedback(),
     locator: new FakeLocator(),
     pictureSharing: new FakePictureSharing(),
+    notifier: new MemoryNotifier(clock),
     textSharing: new FakeTextSharing(),
     files: new FakeFiles(),
   };

@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Device } from './device';
 import type { Feedback } from './feedback';
 import type { Locator } from './locator';
+import type { Notifier } from './notifier';
 import type { Files } from './files';
 import type { Network } from './network';
 import type { PictureSharing } from './picture-sharing';
@@ -20,6 +21,7 @@ export interface Ports {
   readonly feedback: Feedback;
   readonly locator: Locator;
   readonly pictureSharing: PictureSharing;
+  readonly notifier: Notifier;
   readonly textSharing: TextSharing;
   readonly files: Files;
 }

@@ -1,0 +1,52 @@
+// arktype is slow to load, so only the lazily loaded editor imports this module.
+import { type } from 'arktype';
+
+import type { Moment } from '@/domain/practice/day-schedule';
+
+import { MAX_LABEL_LENGTH, type ReminderInput, splitMinuteOfDay } from './reminder';
+import { getAnchoredMinute, parseOffset, type ReminderDraft } from './reminder-draft';
+
+// Arabic keyboards and pasted text add invisible direction marks.
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
+
+const Fields = type({
+  label: type('string.trim').narrow(
+    (label) => VISIBLE_CHARACTER.test(label) && Array.from(label).length <= MAX_LABEL_LENGTH,
+  ),
+  minuteOfDay: '0 <= number.integer < 1440',
+  offsetMinutes: 'number.integer',
+  days: type('1 <= number.integer <= 7').array().atLeastLength(1),
+});
+
+export type DraftField = keyof typeof Fields.infer;
+
+export type DraftValidation =
+  | { readonly isValid: true; readonly input: ReminderInput }
+  | { readonly isValid: false; readonly invalidFields: readonly DraftField[] };
+
+export function validateDraft(draft: ReminderDraft, moment: Moment): DraftValidation {
+  const followsPrayer = draft.timing === 'prayer';
+  const fields = Fields({
+    label: draft.label,
+    // Today's time is the closest fallback for a day without prayer times.
+    minuteOfDay: getAnchoredMinute(draft, moment) ?? draft.minuteOfDay,
+    offsetMinutes: followsPrayer ? parseOffset(draft) : 0,
+    days: draft.days,
+  });
+  if (fields instanceof type.errors) {
+    return {
+      isValid: false,
+      invalidFields: Array.from(fields, ({ path }) => path[0] as DraftField),
+    };
+  }
+  const { label, minuteOfDay, offsetMinutes, days } = fields;
+  const input = {
+    label,
+    ...splitMinuteOfDay(minuteOfDay),
+    prayerAnchor: followsPrayer ? { prayer: draft.prayer, offsetMinutes } : null,
+    days: [...days].sort((first, second) => first - second),
+    chapterId: draft.chapterId,
+    opensPersonalSet: draft.opensPersonalSet,
+  };
+  return { isValid: true, input };
+}
