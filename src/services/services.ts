@@ -20,6 +20,8 @@ import { PurchaseService } from './purchase-service';
 import { RecitationPositionService } from './recitation-position-service';
 import { ReminderSync } from './reminders/reminder-sync';
 import { RemindersService } from './reminders/reminders-service';
+import { PinnedChaptersService } from './pinned-chapters-service';
+import { SearchService } from './search-service';
 import { SettingsService } from './settings-service';
 import { TapFeedback } from './tap-feedback';
 import { TimeService } from './time-service';
@@ -42,6 +44,8 @@ export class Services {
   readonly recitationPositions: RecitationPositionService;
   readonly reminders: RemindersService;
   readonly reminderSync: ReminderSync;
+  readonly pinnedChapters: PinnedChaptersService;
+  readonly search: SearchService;
   readonly settings: SettingsService;
   readonly textSharing: TextSharing;
   readonly time: TimeService;
@@ -53,6 +57,8 @@ export class Services {
     this.ads = ports.adSlot && new AdService(store, ports.adSlot, ports);
     this.purchases = ports.billing && new PurchaseService(store, ports.billing, ports);
     this.library = new LibraryService(book, store);
+    this.pinnedChapters = new PinnedChaptersService(store, ports.clock, this.library);
+    this.search = new SearchService(this.library);
     this.settings = new SettingsService(store, ports.device);
     this.time = new TimeService(store, ports);
     const tapFeedback = new TapFeedback(ports.feedback, this.settings);
@@ -82,6 +88,6 @@ export class Services {
 
   /** Starts only the work that is safe while the reader's database is not open. */
   startReadOnly(): Unsubscribe {
-    return combineUnsubscribes([this.time.start()]);
+    return combineUnsubscribes([this.time.start(), this.search.start()]);
   }
 }

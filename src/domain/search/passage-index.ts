@@ -20,7 +20,7 @@ export interface IndexedPassage extends Passage {
 export class PassageIndex {
   /** Scanned rather than indexed, because their word boundaries are not reliable. */
   readonly transliterations: IndexedPassage[] = [];
-  private readonly passagesByTerm = new SearchableMap<readonly IndexedPassage[]>();
+  private readonly passagesByTerm = new SearchableMap<IndexedPassage[]>();
   private readonly titleTerms = new Set<string>();
   private readonly stemGroups = new WordGroups(listStems);
   private readonly soundGroups = new WordGroups(listSoundKeys);
@@ -74,12 +74,13 @@ export class PassageIndex {
   }
 
   private addPosting(term: string, passage: IndexedPassage): void {
-    const passages = this.listPassages(term);
-    if (passages.length === 0) {
-      this.stemGroups.addWord(term);
-      this.soundGroups.addWord(term);
+    const passages = this.passagesByTerm.get(term);
+    if (passages) {
+      passages.push(passage);
+      return;
     }
-    // Most terms have one passage, and `push` would reserve spare capacity in each array.
-    this.passagesByTerm.set(term, passages.concat(passage));
+    this.passagesByTerm.set(term, [passage]);
+    this.stemGroups.addWord(term);
+    this.soundGroups.addWord(term);
   }
 }

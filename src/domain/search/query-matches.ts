@@ -23,8 +23,9 @@ function findPhrase(key: string, phrase: string): string | undefined {
   return key.slice(start, end < 0 ? key.length : end);
 }
 
-export function findMatches({ words, phrase }: Query, index: PassageIndex): PassageMatch[] {
-  const hitsByWord = findWords(words, index);
+export function findMatches(query: Query, index: PassageIndex): PassageMatch[] {
+  const { phrase } = query;
+  const hitsByWord = findWords(query, index);
   const matches = new Map<IndexedPassage, PassageMatch>();
 
   function getOrCreateMatch(passage: IndexedPassage): PassageMatch {

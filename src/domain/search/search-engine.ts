@@ -1,11 +1,14 @@
 import type { Book } from '@/domain/book/book';
+import type { Occasion } from '@/domain/book/occasion';
 import type { CustomItem } from '@/domain/custom-items/custom-item';
+import { getChapterOccasions } from '@/domain/practice/daily-set';
 import { parseWholeNumber } from '@/domain/text/digits';
 
 import { iterateBookPassages, listCustomPassages, type Passage } from './passage';
 import { type IndexedPassage, PassageIndex } from './passage-index';
 import { parseQuery, type Query } from './query';
 import { findMatches } from './query-matches';
+import { findQueryOccasion } from './query-occasion';
 import { type RankedRow, rankMatches } from './ranking';
 import type { SearchResult } from './search-result';
 
@@ -16,9 +19,12 @@ interface IndexedCustomItem extends CustomItem {
   readonly passages: readonly IndexedPassage[];
 }
 
-function convertRow({ match: { passage, phrase, terms } }: RankedRow): SearchResult {
-  const { field, chapterId, itemId, text } = passage;
-  return { field, chapterId, itemId, text, terms: phrase === null ? terms : [phrase] };
+function convertRow({ match }: RankedRow, queryOccasion: Occasion | null): SearchResult {
+  const { field, chapterId, itemId, text } = match.passage;
+  const terms = match.phrase === null ? match.terms : [match.phrase];
+  const occasions = chapterId !== null && itemId === null ? getChapterOccasions(chapterId) : [];
+  const occasion = occasions.find((candidate) => candidate === queryOccasion) ?? null;
+  return { field, chapterId, itemId, text, terms, occasion };
 }
 
 /** Searches what has been indexed so far. The caller drives indexing, one small step at a time. */
@@ -70,7 +76,8 @@ export class SearchEngine {
     const rows = [...bookRows, ...customRows.slice(0, MAX_INTERLEAVED_CUSTOM_ROWS)]
       .sort((first, second) => second.score - first.score)
       .concat(customRows.slice(MAX_INTERLEAVED_CUSTOM_ROWS));
-    const results = rows.map(convertRow);
+    const occasion = findQueryOccasion(query);
+    const results = rows.map((row) => convertRow(row, occasion));
     const numbered = this.findChapterByNumber(query);
     if (!numbered) return results;
     return [numbered, ...results.filter(({ chapterId }) => chapterId !== numbered.chapterId)];
@@ -81,6 +88,13 @@ export class SearchEngine {
     const chapter = this.book.chapters.find(({ order }) => order === number);
     if (!chapter) return null;
     const text = String(number);
-    return { field: 'number', chapterId: chapter.id, itemId: null, text, terms: [text] };
+    return {
+      field: 'number',
+      chapterId: chapter.id,
+      itemId: null,
+      text,
+      terms: [text],
+      occasion: null,
+    };
   }
 }

@@ -43,9 +43,10 @@ function listTypoCorrections(word: string, index: PassageIndex): string[] {
 }
 
 /** A short prefix begins too many words to be informative outside titles and other labels. */
-function expandPrefix(word: string, index: PassageIndex): WordExpansion {
+function expandPrefix(word: string, isBeingTyped: boolean, index: PassageIndex): WordExpansion {
   const quality = MATCH_QUALITY.prefix;
   const letterCount = word.replace(/^ال/, '').length;
+  if (letterCount <= 2 && !isBeingTyped) return { quality, terms: [] };
   if (letterCount <= 1) {
     const terms = listVariants(word).flatMap((prefix) => index.listTitleCompletions(prefix));
     return { quality, terms, appliesTo: ({ field }) => field === 'title' };
@@ -55,11 +56,15 @@ function expandPrefix(word: string, index: PassageIndex): WordExpansion {
 }
 
 /** Lists the terms that a query word may stand for. */
-export function expandWord(word: string, index: PassageIndex): WordExpansion[] {
+export function expandWord(
+  word: string,
+  isBeingTyped: boolean,
+  index: PassageIndex,
+): WordExpansion[] {
   return [
     { quality: MATCH_QUALITY.exact, terms: [word] },
     { quality: MATCH_QUALITY.inflection, terms: index.listInflections(word) },
-    expandPrefix(word, index),
+    expandPrefix(word, isBeingTyped, index),
     {
       quality: MATCH_QUALITY.sound,
       terms: index.listSimilarSoundingTerms(word),

@@ -1,5 +1,5 @@
 import type { IndexedPassage, PassageIndex } from './passage-index';
-import { listContentWords } from './query';
+import { listContentWords, type Query } from './query';
 import { createWordPattern } from './transliteration-patterns';
 import { expandWord, MATCH_QUALITY } from './word-expansions';
 
@@ -21,8 +21,9 @@ function findInTransliterations(word: string, index: PassageIndex): TermHit[] {
   });
 }
 
-function findWord(word: string, index: PassageIndex): TermHit[] {
-  return expandWord(word, index)
+function findWord(word: string, query: Query, index: PassageIndex): TermHit[] {
+  const isBeingTyped = query.phrase.endsWith(word);
+  return expandWord(word, isBeingTyped, index)
     .flatMap(({ quality, terms, appliesTo }) =>
       [...new Set(terms)].map((term) => {
         const passages = index.listPassages(term);
@@ -43,10 +44,10 @@ function splitJoinedWords(word: string, index: PassageIndex): string[] | null {
 }
 
 /** Returns the hits of each word. A word that is really two words gives two entries. */
-export function findWords(words: readonly string[], index: PassageIndex): TermHit[][] {
-  return words.flatMap((word) => {
-    const hits = findWord(word, index);
+export function findWords(query: Query, index: PassageIndex): TermHit[][] {
+  return query.words.flatMap((word) => {
+    const hits = findWord(word, query, index);
     const parts = hits.length === 0 ? splitJoinedWords(word, index) : null;
-    return parts?.map((part) => findWord(part, index)) ?? [hits];
+    return parts?.map((part) => findWord(part, query, index)) ?? [hits];
   });
 }

@@ -1,30 +1,57 @@
-import { useLingui } from '@lingui/react';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useLingui } from '@lingui/react/macro';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import type { Topic } from '@/domain/book/book';
+import { AdBanner } from '@/features/common/ad-banner';
 import { APP_NAME } from '@/features/common/names';
 import { Screen } from '@/features/common/screen';
-import { useServices } from '@/features/common/services-context';
-import { useLocalization } from '@/features/common/use-localization';
 import { Page } from '@/ui/page';
-import { Row } from '@/ui/row';
+import { SearchField } from '@/ui/search-field';
+import { COLUMN_STYLE, PAGE_MARGIN, SPACE } from '@/ui/tokens';
+
+import { CounterButton } from './counter-button';
+import { SearchResults } from './search-results';
+import { TableOfContents } from './table-of-contents';
+import { TopicFilter } from './topic-filter';
+
+// Holds the query below the Screen, so that a keystroke does not render the top bar again.
+function SearchableIndex(): ReactElement {
+  const { t } = useLingui();
+  const [query, setQuery] = useState('');
+  const [topic, setTopic] = useState<Topic | null>(null);
+  return (
+    <>
+      <View style={styles.field}>
+        <SearchField
+          label={t`Search the book`}
+          value={query}
+          onChangeText={setQuery}
+          testID="search-input"
+        />
+      </View>
+      {query.trim() === '' ? (
+        <Page>
+          <TopicFilter topic={topic} onChange={setTopic} />
+          <TableOfContents topic={topic} />
+        </Page>
+      ) : (
+        <SearchResults query={query} onClear={() => setQuery('')} />
+      )}
+    </>
+  );
+}
 
 export function IndexScreen(): ReactElement {
-  const { i18n } = useLingui();
-  const { library } = useServices();
-  const { getChapterTitle } = useLocalization();
+  const { t } = useLingui();
   return (
-    <Screen kind="tab" title={i18n._(APP_NAME)}>
-      <Page>
-        {library.book.chapters.map((chapter) => (
-          <Row
-            key={chapter.id}
-            title={getChapterTitle(chapter)}
-            onPress={() => router.push(`/chapter/${chapter.id}`)}
-            testID={`chapter-${chapter.id}`}
-          />
-        ))}
-      </Page>
+    <Screen kind="tab" title={t(APP_NAME)} actions={<CounterButton />}>
+      <SearchableIndex />
+      <AdBanner />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { ...COLUMN_STYLE, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACE.sm },
+});

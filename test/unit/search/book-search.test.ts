@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { SearchEngine } from '@/domain/search/search-engine';
 
-import { book, createIndexedEngine, hasChapterInTopThree, listChapterIds } from './indexed-engine';
+import { book, getBookItem } from '../../support/book';
+import { createIndexedEngine, hasChapterInTopThree, listChapterIds } from './indexed-engine';
 
 const engine = createIndexedEngine();
 
@@ -104,6 +105,14 @@ describe('a result', () => {
     expect(engine.search(query)[0]).toMatchObject({ field, chapterId, itemId });
   });
 
+  it.each([
+    ['أذكار المساء', 27, 'evening'],
+    ['after fajr', 25, 'fajr'],
+    ['morning and evening', 27, null],
+  ])('for "%s" opens chapter %i on the occasion %s', (query, chapterId, occasion) => {
+    expect(engine.search(query)).toContainEqual(expect.objectContaining({ chapterId, occasion }));
+  });
+
   it('is the only one of its chapter', () => {
     const chapterIds = listChapterIds(engine, 'اللهم');
     expect(chapterIds.length).toBeGreaterThan(30);
@@ -155,7 +164,7 @@ describe('input that is not a query', () => {
   });
 
   it('answers 10,000 pasted characters from their beginning', () => {
-    const { textAr } = book.items.find(({ id }) => id === 741);
+    const { textAr } = getBookItem(741);
     expect(listChapterIds(engine, textAr.repeat(30).slice(0, 10_000))[0]).toBe(26);
   });
 

@@ -1,9 +1,6 @@
-import bookAsset from '@assets/book.json';
-
-import type { Book } from '@/domain/book/book';
 import { SearchEngine } from '@/domain/search/search-engine';
 
-export const book = bookAsset as Book;
+import { book } from '../../support/book';
 
 export function finishIndexing(engine: SearchEngine) {
   while (engine.indexNext());

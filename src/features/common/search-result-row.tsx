@@ -1,0 +1,107 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { SearchResult } from '@/domain/search/search-result';
+import { createSnippet } from '@/domain/search/snippet';
+import { detectLanguage } from '@/domain/text/script';
+import { Text } from '@/ui/text';
+import { createStyles } from '@/ui/theme';
+import { SPACE } from '@/ui/tokens';
+
+import { ChapterRow } from './chapter-row';
+import { useServices } from './services-context';
+import { useLocalization } from './use-localization';
+
+const REASONS: Readonly<Record<SearchResult['field'], MessageDescriptor>> = {
+  number: msg`Chapter number`,
+  title: msg`In the title:`,
+  keyword: msg`Related to:`,
+  name: msg`Includes:`,
+  text: msg`In the text:`,
+  meaning: msg`In the meaning:`,
+  transliteration: msg`In the transliteration:`,
+};
+
+interface SearchResultRowProps {
+  readonly result: SearchResult;
+  readonly onSelect: (result: SearchResult) => void;
+  readonly testID?: string;
+}
+
+function Snippet({ result }: { readonly result: SearchResult }): ReactNode {
+  const styles = useStyles();
+  return createSnippet(result).map(({ text, isMatch }, index) => (
+    <Fragment key={index}>
+      {index > 0 && ' '}
+      {isMatch ? (
+        <Text tone="accent" style={styles.match} testID="search-match">
+          {text}
+        </Text>
+      ) : (
+        text
+      )}
+    </Fragment>
+  ));
+}
+
+/** A chapter or a custom item, with the reason that it matched. */
+export const SearchResultRow = memo(function SearchResultRow({
+  result,
+  onSelect,
+  testID,
+}: SearchResultRowProps): ReactElement {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { library } = useServices();
+  const { language, getChapterTitle } = useLocalization();
+  const chapter = library.getChapter(result.chapterId);
+  const item = result.itemId === null ? undefined : library.getItem(result.itemId);
+  const title = chapter ? getChapterTitle(chapter) : item?.name?.[language];
+  const isTitleMatch = result.text === title;
+  const snippet = <Snippet result={result} />;
+  const customItemLabel = t`My supplication`;
+  return (
+    <ChapterRow
+      chapter={chapter}
+      title={isTitleMatch ? snippet : (title ?? customItemLabel)}
+      onPress={() => onSelect(result)}
+      testID={testID}
+    >
+      {!chapter && title !== undefined && (
+        <Text variant="caption" tone="muted">
+          {customItemLabel}
+        </Text>
+      )}
+      {!isTitleMatch && (
+        <View style={styles.explanation}>
+          <Text variant="caption" tone="muted">
+            {t(REASONS[result.field])}
+          </Text>
+          {result.field !== 'number' && (
+            <Text
+              variant="caption"
+              language={detectLanguage(result.text, language)}
+              style={styles.snippet}
+            >
+              {snippet}
+            </Text>
+          )}
+        </View>
+      )}
+    </ChapterRow>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  explanation: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.xs,
+  },
+  snippet: { flexGrow: 1, flexShrink: 1 },
+  match: { backgroundColor: colors.accentWash },
+}));

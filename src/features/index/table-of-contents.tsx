@@ -1,0 +1,31 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+
+import type { Topic } from '@/domain/book/book';
+import { useServices } from '@/features/common/services-context';
+import { useObservable } from '@/features/common/use-observable';
+import { Section } from '@/ui/section';
+
+import { ChapterList } from './chapter-list';
+
+export function TableOfContents({ topic }: { readonly topic: Topic | null }): ReactElement {
+  const { t } = useLingui();
+  const { library, pinnedChapters } = useServices();
+  const pinned = useObservable(pinnedChapters.chapters);
+  const { chapters } = library.book;
+  if (topic) {
+    return <ChapterList chapters={chapters.filter(({ topics }) => topics.includes(topic))} />;
+  }
+  return (
+    <>
+      {pinned.length > 0 && (
+        <Section title={t`Pinned`}>
+          <ChapterList chapters={pinned} />
+        </Section>
+      )}
+      <Section title={t`All chapters`}>
+        <ChapterList chapters={chapters} />
+      </Section>
+    </>
+  );
+}
