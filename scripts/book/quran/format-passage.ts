@@ -8,9 +8,13 @@ const END_OF_VERSE = '\u06DD';
 const NO_BREAK_SPACE = '\u00A0';
 const SPACE_BEFORE_SIGN = new RegExp(` (?=[\\p{M}${SAJDAH_SIGN}])`, 'gu');
 
-function formatArabic({ basmala, verses }: Passage, getText: (verse: Verse) => string): string {
+function formatArabic(
+  { basmala, verses }: Passage,
+  getText: (verse: Verse) => string,
+  formatNumber: (digits: string) => string,
+): string {
   const numberedVerses = verses.map((verse) => {
-    const marker = NO_BREAK_SPACE + END_OF_VERSE + localizeDigits(verse.number, 'ar');
+    const marker = NO_BREAK_SPACE + formatNumber(localizeDigits(verse.number, 'ar'));
     const text = getText(verse).replace(SPACE_BEFORE_SIGN, NO_BREAK_SPACE);
     return text + (verse.reachesVerseEnd ? marker : '');
   });
@@ -19,12 +23,19 @@ function formatArabic({ basmala, verses }: Passage, getText: (verse: Verse) => s
 }
 
 export function formatUthmani(passage: Passage): string {
-  return formatArabic(passage, (verse) => verse.uthmani);
+  return formatArabic(
+    passage,
+    (verse) => verse.uthmani,
+    (digits) => END_OF_VERSE + digits,
+  );
 }
 
+/** Has no Qur'anic sign of any kind, so that any font can draw it. */
 export function formatPlain(passage: Passage): string {
-  return formatArabic(passage, ({ plain, uthmani }) =>
-    uthmani.endsWith(SAJDAH_SIGN) ? `${plain} ${SAJDAH_SIGN}` : plain,
+  return formatArabic(
+    passage,
+    (verse) => verse.plain,
+    (digits) => `(${digits})`,
   );
 }
 

@@ -4,7 +4,7 @@ export interface TextSegment {
   readonly text: string;
 }
 
-const MARKED_SEGMENT = /(\[[^\]]*\]|۝[٠-٩]+)/;
+const MARKED_SEGMENT = /(\[[^\]]*\]|۝[٠-٩]+|\([٠-٩]+\))/;
 
 /** Splits book text into the words to say and the parts that are drawn differently. */
 export function splitTextSegments(text: string): TextSegment[] {

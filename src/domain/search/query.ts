@@ -7,7 +7,7 @@ const MAX_PHRASE_LENGTH = 160;
 const MAX_WORD_COUNT = 8;
 
 // As written in the Arabic text and in the meaning.
-const VERSE_NUMBERS = /۝[٠-٩]*|\s\(\d+\)/g;
+const VERSE_NUMBERS = /۝[٠-٩]*|\s\([\d٠-٩]+\)/g;
 
 export interface Query {
   /** The normalized input. It holds only letters, digits and single spaces. */

@@ -99,7 +99,7 @@ describe('passages', () => {
   });
 
   test('a whole surah opens with an unnumbered basmala', () => {
-    expect(getItem(701).textPlain).toMatch(/^﴿بسم الله الرحمن الرحيم﴾ ﴿قل هو الله أحد\u00A0۝١ /);
+    expect(getItem(701).textPlain).toMatch(/^﴿بسم الله الرحمن الرحيم﴾ ﴿قل هو الله أحد\u00A0\(١\) /);
   });
 
   test('a search key runs across verse ends', () => {
@@ -108,7 +108,7 @@ describe('passages', () => {
 
   test('an excerpt is numbered at each verse end that it reaches', () => {
     expect(getItem(2061).textPlain).toContain(
-      '﴿سبحان الذي سخر لنا هذا وما كنا له مقرنين\u00A0۝١٣ وإنا إلى ربنا لمنقلبون\u00A0۝١٤﴾',
+      '﴿سبحان الذي سخر لنا هذا وما كنا له مقرنين\u00A0(١٣) وإنا إلى ربنا لمنقلبون\u00A0(١٤)﴾',
     );
   });
 
