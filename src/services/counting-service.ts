@@ -1,7 +1,7 @@
 import { findOutdatedSessions } from '@/domain/counting/retention';
 import { getSessionKey } from '@/domain/counting/counter-session';
-import { getProgress, type Step } from '@/domain/practice/recitation';
-import { counterSessionsTable } from '@/storage/reader-tables';
+import { getProgress, type Recitation, type Step } from '@/domain/practice/recitation';
+import { counterSessionsTable, recitationPositionsTable } from '@/storage/reader-tables';
 import type { Store } from '@/storage/store';
 
 import { SittingWriter } from './sitting-writer';
@@ -46,9 +46,15 @@ export class CountingService {
     });
   }
 
-  resetCounts(steps: readonly Step[]): Promise<void> {
+  resetCount(step: Step): Promise<void> {
+    return this.writeSittings((writer) => writer.setCount(step, 0));
+  }
+
+  restartRecitation({ key, steps }: Recitation): Promise<void> {
     return this.writeSittings((writer) => {
-      steps.filter((step) => writer.getCount(step) > 0).forEach((step) => writer.setCount(step, 0));
+      const countedSteps = steps.filter((step) => writer.getCount(step) > 0);
+      countedSteps.forEach((step) => writer.setCount(step, 0));
+      writer.transaction.remove(recitationPositionsTable, key);
     });
   }
 

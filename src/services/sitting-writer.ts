@@ -13,7 +13,7 @@ export class SittingWriter {
   readonly state: PracticeState;
 
   constructor(
-    private readonly transaction: Transaction,
+    readonly transaction: Transaction,
     moment: Moment,
   ) {
     this.state = { moment, sessions: { get: (key) => transaction.get(counterSessionsTable, key) } };

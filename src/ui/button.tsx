@@ -1,7 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import { Icon } from './icon';
+import { type Glyph, Icon } from './icon';
 import { Text, type Tone } from './text';
 import { createStyles } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from './tokens';
@@ -12,7 +11,7 @@ export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   readonly label: string;
   readonly variant?: ButtonVariant;
-  readonly icon?: LucideIcon;
+  readonly icon?: Glyph;
 }
 
 const TONES: Record<ButtonVariant, Tone> = {

@@ -1,13 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './icon';
+import { type Glyph, Icon } from './icon';
 import { Text } from './text';
 import { SPACE } from './tokens';
 
 interface EmptyStateProps {
-  readonly icon: LucideIcon;
+  readonly icon: Glyph;
   readonly title?: string;
   readonly message?: string;
   /** Buttons for what to do next. */

@@ -1,12 +1,14 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactElement } from 'react';
+import type { LucideProps } from 'lucide-react-native';
+import { type ComponentType, memo, type ReactElement } from 'react';
 
 import type { Tone } from './text';
 import { useTheme } from './theme';
 
+export type Glyph = ComponentType<LucideProps>;
+
 export interface IconProps {
   /** Import it from `lucide-react-native/icons/<name>`: the package's root bundles every icon. */
-  readonly icon: LucideIcon;
+  readonly icon: Glyph;
   readonly tone?: Tone;
   readonly size?: number;
   readonly isFilled?: boolean;
@@ -18,7 +20,7 @@ const MIRRORED_STYLE = { transform: [{ scaleX: -1 }], flexShrink: 0 };
 const UPRIGHT_STYLE = { flexShrink: 0 };
 
 export const Icon = memo(function Icon({
-  icon: Glyph,
+  icon: GlyphComponent,
   tone = 'muted',
   size = 22,
   isFilled = false,
@@ -26,7 +28,7 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactElement {
   const { colors, isRtl } = useTheme();
   return (
-    <Glyph
+    <GlyphComponent
       size={size}
       color={colors[tone]}
       fill={isFilled ? colors[tone] : 'none'}

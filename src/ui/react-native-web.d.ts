@@ -6,6 +6,7 @@ declare module 'react-native' {
     dir?: 'ltr' | 'rtl';
     'aria-current'?: 'page' | 'step' | 'date';
     'aria-pressed'?: boolean;
+    'aria-describedby'?: string;
   }
   interface PressableProps {
     onKeyDown?: (event: KeyboardEvent) => void;

@@ -1,9 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './icon';
+import { type Glyph, Icon } from './icon';
 import { Text } from './text';
 import { PAGE_MARGIN, SPACE } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
@@ -11,7 +10,7 @@ import { Touchable, type TouchableProps } from './touchable';
 export interface RowProps extends Omit<TouchableProps, 'children'> {
   readonly title: string;
   readonly description?: string;
-  readonly icon?: LucideIcon;
+  readonly icon?: Glyph;
   /** Defaults to a chevron. Pass null for a row that acts in place. */
   readonly accessory?: ReactNode;
 }

@@ -1,0 +1,32 @@
+import { useLingui } from '@lingui/react/macro';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Segmented } from '@/ui/segmented';
+import { COLUMN_STYLE, PAGE_MARGIN, SPACE } from '@/ui/tokens';
+
+import { OCCASION_NAMES } from './names';
+import { type OccasionSelection, selectOccasion } from './use-occasion';
+
+export const OccasionSwitch = memo(function OccasionSwitch({
+  occasions,
+  occasion,
+}: OccasionSelection): ReactElement | null {
+  const { t, i18n } = useLingui();
+  if (!occasion || occasions.length < 2) return null;
+  const options = occasions.map((value) => ({ value, label: i18n._(OCCASION_NAMES[value]) }));
+  return (
+    <View style={styles.container}>
+      <Segmented
+        label={t`Time of day`}
+        options={options}
+        value={occasion}
+        onChange={selectOccasion}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { ...COLUMN_STYLE, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Item } from '@/domain/book/item';
+import { Page } from '@/ui/page';
+import { TapArea } from '@/ui/tap-area';
+import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
+
+import { ItemSource } from './item-source';
+import { ItemText } from './item-text';
+import { useScaledFontSize } from './passage-style';
+import { useItemAccessibility } from './use-item-accessibility';
+
+const MAX_SHORT_TEXT_LENGTH = 60;
+const MAX_CENTERED_TEXT_LENGTH = 450;
+
+interface RecitedItemProps {
+  readonly item: Item;
+  readonly onTap: () => void;
+  /** Scrolls with the text, but does not count when tapped. */
+  readonly header?: ReactNode;
+}
+
+/** One item, large, on a page where a tap counts and a scroll does not. */
+export function RecitedItem({ item, onTap, header }: RecitedItemProps): ReactElement {
+  const { length } = item.textPlain;
+  const fontSize = useScaledFontSize() + (length <= MAX_SHORT_TEXT_LENGTH ? 12 : 4);
+  const align = length <= MAX_CENTERED_TEXT_LENGTH ? 'center' : 'natural';
+  const accessibilityProps = useItemAccessibility(item, [], { onPress: onTap });
+  return (
+    <Page
+      style={styles.page}
+      contentContainerStyle={styles.content}
+      alwaysBounceVertical={false}
+      persistentScrollbar
+    >
+      {header}
+      <TapArea {...accessibilityProps} onPress={onTap} style={styles.tapArea}>
+        <ItemText
+          item={item}
+          align={align}
+          passageFontSize={fontSize}
+          passageTestID="recite-text"
+        />
+        <ItemSource item={item} align={align} />
+      </TapArea>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: { paddingBottom: 0 },
+  tapArea: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: SPACE.lg,
+    // In a browser, fast taps would select a word, and a selection cancels the press.
+    userSelect: 'none',
+  },
+});

@@ -1,0 +1,28 @@
+import { useLingui } from '@lingui/react/macro';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement } from 'react';
+
+import { UndoTapButton } from '@/features/common/undo-tap-button';
+import { ToolButton } from '@/ui/tool-button';
+
+import type { RecitationControls } from './use-recitation-controls';
+
+export function BackwardTools({
+  controls,
+}: {
+  readonly controls: RecitationControls;
+}): ReactElement {
+  const { t } = useLingui();
+  return (
+    <>
+      <ToolButton
+        icon={ChevronLeft}
+        isDirectional
+        label={t`Previous`}
+        disabled={controls.index === 0}
+        onPress={controls.showPrevious}
+      />
+      <UndoTapButton canUndo={controls.canUndo} onUndo={controls.undoTap} />
+    </>
+  );
+}

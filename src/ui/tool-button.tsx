@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconProps } from './icon';
+import { Text } from './text';
+import { RADIUS, SPACE } from './tokens';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface ToolButtonProps
+  extends Pick<IconProps, 'icon' | 'isDirectional'>, Omit<TouchableProps, 'children'> {
+  readonly label: string;
+}
+
+/** An icon above its label. A row of them shares the width equally. */
+export const ToolButton = memo(function ToolButton({
+  label,
+  icon,
+  isDirectional,
+  ...props
+}: ToolButtonProps): ReactElement {
+  return (
+    <Touchable {...props} style={styles.button}>
+      <Icon icon={icon} size={20} isDirectional={isDirectional} />
+      <Text
+        variant="caption"
+        tone="muted"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+    borderRadius: RADIUS.control,
+  },
+  label: { alignSelf: 'stretch' },
+});
