@@ -1,6 +1,6 @@
 import type { DayKey } from '@/domain/time/day-key';
 
-import type { DailySetId } from './daily-set';
+import { DAILY_SET_IDS, type DailySetId } from './daily-set';
 
 export type SetStatus = 'begun' | 'completed';
 
@@ -39,4 +39,14 @@ export function recordSetStatus(
   if (recordedStatus === 'completed' && transition.from !== 'completed') return practiceDay;
   const sets = transition.to === null ? otherSets : { ...otherSets, [setId]: transition.to };
   return { ...practiceDay, sets };
+}
+
+/** Returns the sets that were begun or completed, in the order of a day. */
+export function listRecordedSets({
+  sets,
+}: PracticeDay): { setId: DailySetId; status: SetStatus }[] {
+  return DAILY_SET_IDS.flatMap((setId) => {
+    const status = sets[setId];
+    return status ? { setId, status } : [];
+  });
 }

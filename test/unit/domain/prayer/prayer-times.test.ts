@@ -2,12 +2,10 @@ import { execFileSync } from 'node:child_process';
 
 import fc from 'fast-check';
 
-import { ASR_SCHOOLS, CALCULATION_METHODS } from '@/domain/prayer/prayer-settings';
+import { ASR_SCHOOLS, CALCULATION_METHODS, NO_OFFSETS } from '@/domain/prayer/prayer-settings';
 import { calculatePrayerTimes, PRAYER_TIME_NAMES } from '@/domain/prayer/prayer-times';
 import { addDays, HOUR_MS, MINUTE_MS } from '@/domain/time/day-key';
 import { getZonedTime } from '@/domain/time/zoned-time';
-
-const NO_OFFSETS = { fajr: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 0 };
 
 function createSettings(latitude, longitude, timeZone, overrides = {}) {
   return {

@@ -1,0 +1,1 @@
+export { PrayerTimesScreen as default } from '@/features/prayer-times/prayer-times-screen';
