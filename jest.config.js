@@ -4,6 +4,47 @@ const moduleNameMapper = {
   '^@assets/(.*)$': '<rootDir>/assets/$1',
 };
 
+// Prefixes of the packages that ship Flow, TypeScript or ES modules.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@formatjs',
+  'arktype',
+  'lucide-react-native',
+  'standard-navigation',
+];
+// Already CommonJS, and a large share of the time that a cold Babel cache costs.
+const UNTRANSFORMED_DIRECTORIES = [
+  '@react-native/babel-preset',
+  'expo-router/build',
+  'react-native-reanimated/plugin',
+  'react-native/Libraries/Renderer/implementations',
+];
+
+function createNativeProject(platform) {
+  const babelTransform = [
+    'babel-jest',
+    {
+      caller: { name: 'metro', bundler: 'jest', platform },
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+    // Resolves react-native-worklets, and no other package, to its JavaScript-only runtime.
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper,
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      `/node_modules/(${UNTRANSFORMED_DIRECTORIES.join('|')})/`,
+    ],
+  };
+}
+
 module.exports = {
   testTimeout: 30_000,
   projects: [
@@ -16,5 +57,7 @@ module.exports = {
       // arktype ships only ES modules.
       transformIgnorePatterns: ['/node_modules/(?!arktype/)'],
     },
+    createNativeProject('ios'),
+    createNativeProject('android'),
   ],
 };
