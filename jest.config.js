@@ -50,6 +50,8 @@ module.exports = {
   projects: [
     {
       displayName: 'unit',
+      // Jest's CommonJS runtime cannot run import().
+      transform: { '\\.[jt]sx?$': ['babel-jest', { plugins: ['@babel/transform-dynamic-import'] }] },
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       setupFiles: ['<rootDir>/test/unit/setup.ts'],
