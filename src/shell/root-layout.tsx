@@ -2,6 +2,8 @@ import { DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router'
 import { type ReactElement, useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useNotificationTaps } from '@/features/reminders/use-notification-taps';
+import { useSyncFailureToast } from '@/features/reminders/use-sync-failure-toast';
 import { useTheme } from '@/ui/theme';
 import { hideToast } from '@/ui/toast';
 import { ToastHost } from '@/ui/toast-host';
@@ -19,6 +21,8 @@ export function RootLayout(): ReactElement {
   const { colors, scheme, isRtl } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useNotificationTaps();
+  useSyncFailureToast();
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,

@@ -1,0 +1,82 @@
+import { useLingui } from '@lingui/react/macro';
+import Bell from 'lucide-react-native/icons/bell';
+import Plus from 'lucide-react-native/icons/plus';
+import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Reminder } from '@/domain/reminders/reminder';
+import { listSuggestedSets } from '@/domain/reminders/suggestions';
+import { Screen } from '@/features/common/screen';
+import { useServices } from '@/features/common/services-context';
+import { useObservable } from '@/features/common/use-observable';
+import { BottomBar } from '@/ui/bottom-bar';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Page } from '@/ui/page';
+import { Section } from '@/ui/section';
+import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
+
+import { DeliveryHints } from './delivery-hints';
+import { PermissionBanner } from './permission-banner';
+import { ReminderRow } from './reminder-row';
+import { SuggestionButton } from './suggestion-button';
+
+// The editor brings arktype with it, which the first screen must not load.
+const ReminderEditor = lazy(() => import('./reminder-editor'));
+
+export function RemindersScreen(): ReactElement {
+  const { t } = useLingui();
+  const reminders = useObservable(useServices().reminders.all);
+  const [editor, setEditor] = useState<{ reminder: Reminder | null } | null>(null);
+  const suggestions = listSuggestedSets(reminders).map((setId) => (
+    <SuggestionButton key={setId} setId={setId} />
+  ));
+  return (
+    <Screen kind="tab" title={t`Reminders`}>
+      <Page>
+        <PermissionBanner />
+        {reminders.length === 0 && (
+          <EmptyState
+            icon={Bell}
+            title={t`No reminders yet`}
+            message={t`Start with one of these, or add your own.`}
+          >
+            {suggestions}
+          </EmptyState>
+        )}
+        {reminders.map((reminder) => (
+          <ReminderRow
+            key={reminder.id}
+            reminder={reminder}
+            onEdit={() => setEditor({ reminder })}
+          />
+        ))}
+        {reminders.length > 0 && suggestions.length > 0 && (
+          <Section title={t`Suggestions`}>
+            <View style={styles.suggestions}>{suggestions}</View>
+          </Section>
+        )}
+        <DeliveryHints />
+      </Page>
+      <BottomBar>
+        <Button
+          icon={Plus}
+          label={t`Add`}
+          onPress={() => setEditor({ reminder: null })}
+          style={styles.addButton}
+          testID="reminder-add"
+        />
+      </BottomBar>
+      {editor && (
+        <Suspense>
+          <ReminderEditor reminder={editor.reminder} onClose={() => setEditor(null)} />
+        </Suspense>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { gap: SPACE.sm, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACE.xs },
+  addButton: { flex: 1 },
+});
