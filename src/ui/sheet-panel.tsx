@@ -58,6 +58,8 @@ export default function SheetPanel({
           enableDynamicSizing={!isFullHeight}
           enablePanDownToClose={!hasUnsavedInput}
           enableOverDrag={false}
+          // Any other value pads the sheet, even though over-dragging is off.
+          overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
           animationConfigs={ANIMATION_CONFIG}
           onClose={onClose}

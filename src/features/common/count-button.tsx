@@ -45,6 +45,7 @@ export function CountButton({ item, count, status, onPress }: CountButtonProps):
 
 const useStyles = createStyles((colors) => ({
   button: {
+    flexGrow: 1,
     minWidth: 120,
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

@@ -56,27 +56,25 @@ export const ItemCard = memo(function ItemCard({
         <View style={styles.source}>
           <ItemSource item={item} />
         </View>
-        {counter && (
-          <View style={styles.counter}>
-            <Text variant="heading" tone="muted">{`×${formatNumber(item.repeat)}`}</Text>
-            <CountButton {...counter} item={item} count={count} />
-          </View>
-        )}
+        {counter && <Text variant="label" tone="muted">{`×${formatNumber(item.repeat)}`}</Text>}
       </View>
-      <View style={styles.actions}>
-        {primary.map(({ name, label, icon, isActive, run }) => (
-          <IconButton
-            key={name}
-            icon={icon}
-            size={20}
-            label={label}
-            tone={isActive ? 'accent' : 'muted'}
-            isFilled={isActive}
-            onPress={run}
-            testID={`${name}-${item.id}`}
-          />
-        ))}
-        <ItemMenu actions={secondary} />
+      <View style={styles.controls}>
+        <View style={styles.actions}>
+          {primary.map(({ name, label, icon, isActive, run }) => (
+            <IconButton
+              key={name}
+              icon={icon}
+              size={20}
+              label={label}
+              tone={isActive ? 'accent' : 'muted'}
+              isFilled={isActive}
+              onPress={run}
+              testID={`${name}-${item.id}`}
+            />
+          ))}
+          <ItemMenu actions={secondary} />
+        </View>
+        {counter && <CountButton {...counter} item={item} count={count} />}
       </View>
     </View>
   );
@@ -86,14 +84,14 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACE.sm },
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACE.sm,
+    alignItems: 'flex-end',
+    gap: SPACE.md,
     marginTop: SPACE.md,
+    marginBottom: SPACE.sm,
   },
-  source: { flexGrow: 1, flexBasis: 100 },
-  counter: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  // Aligns the first icon, not its touch target, with the text.
-  actions: { flexDirection: 'row', marginStart: -14 },
+  source: { flex: 1 },
+  // On a narrow screen the count button gets a full line above the actions.
+  controls: { flexDirection: 'row', flexWrap: 'wrap-reverse' },
+  // The margin aligns the first icon, not its touch target, with the text.
+  actions: { flexGrow: 100, flexDirection: 'row', marginStart: -14 },
 });

@@ -27,7 +27,7 @@ export function getPassageStyle(
 
 /** Notes, meanings and transliterations follow the passage's size, but stay smaller than it. */
 export function getCommentaryStyle(passageFontSize: number, language: Language): TextStyle {
-  const fontSize = Math.round(7 + passageFontSize * 0.42);
+  const fontSize = Math.round(passageFontSize * 0.42) + (language === 'ar' ? 7 : 6);
   return { fontSize, lineHeight: Math.round(fontSize * (language === 'ar' ? 1.85 : 1.5)) };
 }
 
