@@ -2,14 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import Target from 'lucide-react-native/icons/target';
 import { type ReactElement, useState } from 'react';
 
+import { useServices } from '@/features/common/services-context';
+import { TargetForm } from '@/features/common/target-form';
 import { useLocalization } from '@/features/common/use-localization';
 import { Sheet } from '@/ui/sheet';
 import { ToolButton } from '@/ui/tool-button';
 
-import { TargetForm } from './target-form';
-
 export function TargetButton({ target }: { readonly target: number }): ReactElement {
   const { t } = useLingui();
+  const { freeCounter } = useServices();
   const formattedTarget = useLocalization().formatNumber(target);
   const [isEditing, setIsEditing] = useState(false);
   const closeEditor = (): void => setIsEditing(false);
@@ -23,7 +24,11 @@ export function TargetButton({ target }: { readonly target: number }): ReactElem
       />
       {isEditing && (
         <Sheet title={t`Change the target`} onClose={closeEditor}>
-          <TargetForm initialTarget={target} onSaved={closeEditor} />
+          <TargetForm
+            label={t`Target`}
+            initialTarget={target}
+            onSave={(value) => freeCounter.setTarget(value).then(closeEditor)}
+          />
         </Sheet>
       )}
     </>

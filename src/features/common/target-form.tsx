@@ -3,24 +3,24 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { parseTarget, TARGET_RANGE } from '@/domain/counting/counter-session';
-import { useServices } from '@/features/common/services-context';
-import { useLocalization } from '@/features/common/use-localization';
-import { SAVE_FAILURE_MESSAGE } from '@/features/common/use-save-failure-handler';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { TextField } from '@/ui/text-field';
 import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
 
+import { useLocalization } from './use-localization';
+import { SAVE_FAILURE_MESSAGE } from './use-save-failure-handler';
+
 const COMMON_TARGETS = [3, 10, 33, 100, 1000];
 
 interface TargetFormProps {
+  readonly label: string;
   readonly initialTarget: number;
-  readonly onSaved: () => void;
+  readonly onSave: (target: number) => Promise<void>;
 }
 
-export function TargetForm({ initialTarget, onSaved }: TargetFormProps): ReactElement {
+export function TargetForm({ label, initialTarget, onSave }: TargetFormProps): ReactElement {
   const { t, i18n } = useLingui();
-  const { freeCounter } = useServices();
   const { formatNumber } = useLocalization();
   const [input, setInput] = useState(formatNumber(initialTarget));
   const [error, setError] = useState<string>();
@@ -34,13 +34,13 @@ export function TargetForm({ initialTarget, onSaved }: TargetFormProps): ReactEl
     const min = formatNumber(TARGET_RANGE.min);
     const max = formatNumber(TARGET_RANGE.max);
     if (target === null) return setError(t`Enter a whole number from ${min} to ${max}.`);
-    freeCounter.setTarget(target).then(onSaved, () => setError(i18n._(SAVE_FAILURE_MESSAGE)));
+    onSave(target).catch(() => setError(i18n._(SAVE_FAILURE_MESSAGE)));
   };
 
   return (
     <View style={styles.form}>
       <TextField
-        label={t`Target`}
+        label={label}
         value={input}
         error={error}
         inputMode="numeric"

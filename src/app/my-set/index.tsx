@@ -1,0 +1,1 @@
+export { MySetScreen as default } from '@/features/my-set/my-set-screen';

@@ -1,0 +1,1 @@
+export { CustomItemScreen as default } from '@/features/my-supplications/custom-item-screen';

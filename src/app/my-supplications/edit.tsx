@@ -1,0 +1,1 @@
+export { EditCustomItemScreen as default } from '@/features/my-supplications/edit-custom-item-screen';

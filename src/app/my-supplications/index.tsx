@@ -1,0 +1,1 @@
+export { MySupplicationsScreen as default } from '@/features/my-supplications/my-supplications-screen';

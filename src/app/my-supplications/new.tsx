@@ -1,0 +1,1 @@
+export { NewCustomItemScreen as default } from '@/features/my-supplications/new-custom-item-screen';

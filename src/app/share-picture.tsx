@@ -1,0 +1,1 @@
+export { SharePictureScreen as default } from '@/features/share-picture/share-picture-screen';
