@@ -5,8 +5,9 @@ import type { SearchResult } from '@/domain/search/search-result';
 import type { LibraryService } from './library-service';
 
 /** The longest that indexing may delay a tap or a keystroke. */
-const SLICE_MS = 6;
+const SLICE_MS = 8;
 const SLICES_PER_SNAPSHOT = 20;
+const WARM_UP_QUERY = 'morning الصباح';
 
 export interface SearchSnapshot {
   /** While false, an empty answer does not mean that nothing matches. */
@@ -21,16 +22,17 @@ export class SearchService {
   private engine: SearchEngine | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private sliceCount = 0;
-  private includesCustomItems = false;
+  private isFullIndexRequested = false;
 
   constructor(private readonly library: LibraryService) {
     this.snapshot = createObservable(this.createSnapshot(false));
   }
 
+  /** Indexes the book's titles, names and keywords. */
   start(): Unsubscribe {
     this.scheduleSlice();
     const unsubscribe = this.library.customItems.subscribe(() => {
-      if (this.includesCustomItems) this.syncCustomItems();
+      if (this.isFullIndexRequested) this.resumeIndexing();
     });
     return () => {
       unsubscribe();
@@ -38,15 +40,11 @@ export class SearchService {
     };
   }
 
-  /** Custom items can take seconds to index, so they wait until the reader first searches. */
-  includeCustomItems(): void {
-    if (this.includesCustomItems) return;
-    this.includesCustomItems = true;
-    if (this.hasCustomItems()) this.syncCustomItems();
-  }
-
-  private hasCustomItems(): boolean {
-    return this.library.customItems.get().size > 0;
+  /** Adds the book's texts and the custom items, which most launches never search. */
+  requestFullIndex(): void {
+    if (this.isFullIndexRequested) return;
+    this.isFullIndexRequested = true;
+    this.resumeIndexing();
   }
 
   private getEngine(): SearchEngine {
@@ -57,7 +55,7 @@ export class SearchService {
     return { isComplete, findResults: (query) => this.getEngine().search(query) };
   }
 
-  private syncCustomItems(): void {
+  private resumeIndexing(): void {
     this.getEngine().setCustomItems([...this.library.customItems.get().values()]);
     this.snapshot.set(this.createSnapshot(false));
     this.scheduleSlice();
@@ -69,15 +67,19 @@ export class SearchService {
   }
 
   private indexSlice(): void {
+    const engine = this.getEngine();
     const deadline = performance.now() + SLICE_MS;
-    while (this.getEngine().indexNext()) {
+    while (this.isFullIndexRequested ? engine.indexNext() : engine.indexNextLabel()) {
       if (performance.now() < deadline) continue;
       this.sliceCount += 1;
-      if (this.sliceCount % SLICES_PER_SNAPSHOT === 0)
+      if (this.sliceCount % SLICES_PER_SNAPSHOT === 0) {
         this.snapshot.set(this.createSnapshot(false));
+      }
       this.scheduleSlice();
       return;
     }
-    this.snapshot.set(this.createSnapshot(true));
+    // Loads and compiles the query code ahead of the first keystroke.
+    engine.search(WARM_UP_QUERY);
+    this.snapshot.set(this.createSnapshot(this.isFullIndexRequested));
   }
 }

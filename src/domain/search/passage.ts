@@ -22,8 +22,8 @@ function createItemPassage(item: BookItem, field: SearchField, text: string): Pa
   return { field, chapterId: item.chapterId, itemId: item.id, text };
 }
 
-/** Yields the shortest and most useful fields first, so that a partial index already answers. */
-export function* iterateBookPassages({ chapters, items }: Book): Generator<Passage, void> {
+/** Yields the titles first, so that a partial index already answers. */
+export function* iterateBookLabels({ chapters, items }: Book): Generator<Passage, void> {
   for (const { id, titleAr, titleEn } of chapters) {
     for (const text of [titleAr, titleEn])
       yield { field: 'title', chapterId: id, itemId: null, text };
@@ -35,6 +35,9 @@ export function* iterateBookPassages({ chapters, items }: Book): Generator<Passa
   for (const { id, keywords } of chapters) {
     for (const text of keywords) yield { field: 'keyword', chapterId: id, itemId: null, text };
   }
+}
+
+export function* iterateBookBodies({ items }: Book): Generator<Passage, void> {
   for (const item of items) {
     yield createItemPassage(item, 'text', item.textPlain);
     yield createItemPassage(item, 'meaning', item.meaning);

@@ -4,7 +4,7 @@ import type { CustomItem } from '@/domain/custom-items/custom-item';
 import { getChapterOccasions } from '@/domain/practice/daily-set';
 import { parseWholeNumber } from '@/domain/text/digits';
 
-import { iterateBookPassages, listCustomPassages, type Passage } from './passage';
+import { iterateBookBodies, iterateBookLabels, listCustomPassages, type Passage } from './passage';
 import { type IndexedPassage, PassageIndex } from './passage-index';
 import { parseQuery, type Query } from './query';
 import { findMatches } from './query-matches';
@@ -32,28 +32,28 @@ export class SearchEngine {
   // Separate indexes keep the reader's words out of the book's word frequencies and typo matching.
   private readonly bookIndex = new PassageIndex();
   private readonly customIndex = new PassageIndex();
-  private readonly pendingBookPassages: Iterator<Passage, void>;
+  private readonly pendingLabels: Iterator<Passage, void>;
+  private readonly pendingBodies: Iterator<Passage, void>;
   private readonly indexedCustomItems = new Map<number, IndexedCustomItem>();
   private pendingCustomItems: CustomItem[] = [];
 
   constructor(private readonly book: Book) {
-    this.pendingBookPassages = iterateBookPassages(book);
+    this.pendingLabels = iterateBookLabels(book);
+    this.pendingBodies = iterateBookBodies(book);
   }
 
-  /** Indexes one passage of the book or one custom item. Returns false when nothing was left. */
+  /** Indexes one title, name or keyword of the book. Returns false when none was left. */
+  indexNextLabel(): boolean {
+    return this.indexNextBookPassage(this.pendingLabels);
+  }
+
+  /** Indexes one label, or else one body, or else one custom item. Returns false when done. */
   indexNext(): boolean {
-    const next = this.pendingBookPassages.next();
-    if (!next.done) {
-      this.bookIndex.addPassage(next.value);
-      return true;
-    }
-    const item = this.pendingCustomItems.pop();
-    if (!item) return false;
-    const passages = listCustomPassages(item).map((passage) =>
-      this.customIndex.addPassage(passage),
+    return (
+      this.indexNextLabel() ||
+      this.indexNextBookPassage(this.pendingBodies) ||
+      this.indexNextCustomItem()
     );
-    this.indexedCustomItems.set(item.id, { ...item, passages });
-    return true;
   }
 
   /** Drops deleted and edited items at once, and queues new and edited ones for `indexNext`. */
@@ -81,6 +81,22 @@ export class SearchEngine {
     const numbered = this.findChapterByNumber(query);
     if (!numbered) return results;
     return [numbered, ...results.filter(({ chapterId }) => chapterId !== numbered.chapterId)];
+  }
+
+  private indexNextBookPassage(passages: Iterator<Passage, void>): boolean {
+    const next = passages.next();
+    if (!next.done) this.bookIndex.addPassage(next.value);
+    return !next.done;
+  }
+
+  private indexNextCustomItem(): boolean {
+    const item = this.pendingCustomItems.pop();
+    if (!item) return false;
+    const passages = listCustomPassages(item).map((passage) =>
+      this.customIndex.addPassage(passage),
+    );
+    this.indexedCustomItems.set(item.id, { ...item, passages });
+    return true;
   }
 
   private findChapterByNumber({ words }: Query): SearchResult | null {

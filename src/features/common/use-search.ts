@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { SearchResult } from '@/domain/search/search-result';
 
@@ -15,8 +15,7 @@ interface Search {
 export function useSearch(query: string): Search {
   const { search } = useServices();
   const { findResults, isComplete } = useObservable(search.snapshot);
-  // Runs before paint, so that "No results" cannot flash ahead of a matching custom item.
-  useLayoutEffect(() => search.includeCustomItems(), [search]);
+  useEffect(() => search.requestFullIndex(), [search]);
   const results = useMemo(() => findResults(query), [findResults, query]);
   return { results, isComplete };
 }

@@ -6,6 +6,7 @@ import type { Topic } from '@/domain/book/book';
 import { AdBanner } from '@/features/common/ad-banner';
 import { APP_NAME } from '@/features/common/names';
 import { Screen } from '@/features/common/screen';
+import { useServices } from '@/features/common/services-context';
 import { Page } from '@/ui/page';
 import { SearchField } from '@/ui/search-field';
 import { COLUMN_STYLE, PAGE_MARGIN, SPACE } from '@/ui/tokens';
@@ -18,6 +19,7 @@ import { TopicFilter } from './topic-filter';
 // Holds the query below the Screen, so that a keystroke does not render the top bar again.
 function SearchableIndex(): ReactElement {
   const { t } = useLingui();
+  const { search } = useServices();
   const [query, setQuery] = useState('');
   const [topic, setTopic] = useState<Topic | null>(null);
   return (
@@ -27,6 +29,7 @@ function SearchableIndex(): ReactElement {
           label={t`Search the book`}
           value={query}
           onChangeText={setQuery}
+          onFocus={() => search.requestFullIndex()}
           testID="search-input"
         />
       </View>

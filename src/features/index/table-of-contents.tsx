@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import type { Topic } from '@/domain/book/book';
+import { NowCard } from '@/features/common/now-card';
 import { useServices } from '@/features/common/services-context';
 import { useObservable } from '@/features/common/use-observable';
 import { Section } from '@/ui/section';
@@ -18,6 +19,7 @@ export function TableOfContents({ topic }: { readonly topic: Topic | null }): Re
   }
   return (
     <>
+      <NowCard />
       {pinned.length > 0 && (
         <Section title={t`Pinned`}>
           <ChapterList chapters={pinned} />
