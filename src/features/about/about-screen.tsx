@@ -25,7 +25,7 @@ export function AboutScreen(): ReactElement {
           </Text>
           <Ornament />
           <Text tone="muted" align="center">
-            {t`Remembrances from the Qur’an and the Sunnah`}
+            {t`From the Qur’an and the Sunnah`}
           </Text>
         </View>
         <Section title={t`How the text was made`}>

@@ -25,6 +25,8 @@ const MONTH_NAMES = [
 interface DateFormatter {
   /** For example, "Friday 8 January". */
   readonly formatDay: (day: DayKey) => string;
+  /** For example, "8 January 2027". */
+  readonly formatDate: (day: DayKey) => string;
   /** Formats YYYY-MM. For example, "January 2027". */
   readonly formatMonth: (month: string) => string;
 }
@@ -41,6 +43,10 @@ export function useDateFormatter(): DateFormatter {
       const dayOfMonth = formatNumber(parseDay(day).dayOfMonth);
       const monthName = getMonthName(day);
       return t`${weekdayName} ${dayOfMonth} ${monthName}`;
+    },
+    formatDate(day) {
+      const { dayOfMonth, year } = parseDay(day);
+      return formatNumber(`${dayOfMonth} ${getMonthName(day)} ${year}`);
     },
     formatMonth(month) {
       const firstDay = `${month}-01`;

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 
 import type { Purchase } from '@/domain/billing/entitlement';
 import type { BillingLinks } from '@/domain/ports/billing';
+import { getZonedTime } from '@/domain/time/zoned-time';
 import { navigateBack } from '@/features/common/navigation';
 import { useServices } from '@/features/common/services-context';
-import { useLocalization } from '@/features/common/use-localization';
+import { useDateFormatter } from '@/features/common/use-date-formatter';
 import { useSelector } from '@/features/common/use-observable';
 import { OUTCOME_MESSAGES } from '@/features/common/use-store-request';
 import { AlertText } from '@/ui/alert-text';
@@ -20,12 +21,10 @@ import { PLAN_TEXTS } from './plan-texts';
 import { StoreLinks } from './store-links';
 
 function ExpiryDate({ expiresAt }: { readonly expiresAt: number }): ReactElement {
-  const { t, i18n } = useLingui();
-  const { formatNumber } = useLocalization();
+  const { t } = useLingui();
+  const { formatDate } = useDateFormatter();
   const timeZone = useSelector(useServices().time.moment, (moment) => moment.timeZone);
-  const date = formatNumber(
-    i18n.date(new Date(expiresAt), { day: 'numeric', month: 'long', year: 'numeric', timeZone }),
-  );
+  const date = formatDate(getZonedTime(expiresAt, timeZone).day);
   return <Text tone="muted" align="center">{t`Paid until ${date}`}</Text>;
 }
 

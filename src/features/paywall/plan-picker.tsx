@@ -10,7 +10,7 @@ import { detectLanguage } from '@/domain/text/script';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
-import { RADIUS, SPACE } from '@/ui/tokens';
+import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { PLAN_TEXTS } from './plan-texts';
@@ -56,17 +56,17 @@ export function PlanPicker({ products, value, onChange }: PlanPickerProps): Reac
 }
 
 const useStyles = createStyles((colors) => ({
-  group: { gap: SPACE.sm },
+  group: { borderTopWidth: 1, borderColor: colors.rule },
   option: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    padding: SPACE.md,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: SPACE.lg,
+    borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.accentWash },
   texts: { flex: 1 },
   headline: {
     flexDirection: 'row',

@@ -43,18 +43,22 @@ export function PurchaseForm({
   return (
     <>
       <Page contentContainerStyle={styles.page}>
-        <Text>{t`The whole book and every feature are free. Each plan removes the banner from the Index.`}</Text>
+        <Text
+          style={styles.inset}
+        >{t`The whole book and every feature are free. A plan only removes the ads.`}</Text>
         <PlanPicker products={products} value={selectedPlan} onChange={setSelectedPlan} />
-        <Text variant="caption" tone="muted">
-          {t`Payment is taken from your store account. A subscription renews automatically at the price shown, unless you cancel it in the store at least 24 hours before its period ends.`}
-        </Text>
-        <Button
-          variant="secondary"
-          label={t`Restore purchases`}
-          disabled={isBusy}
-          onPress={() => showOutcome(purchases.restorePurchases())}
-        />
-        <StoreLinks links={purchases.links} canManageSubscription />
+        <View style={styles.inset}>
+          <Text variant="caption" tone="muted">
+            {t`Payment is taken from your store account. A subscription renews automatically at the price shown, unless you cancel it in the store at least 24 hours before its period ends.`}
+          </Text>
+          <Button
+            variant="secondary"
+            label={t`Restore purchases`}
+            disabled={isBusy}
+            onPress={() => showOutcome(purchases.restorePurchases())}
+          />
+          <StoreLinks links={purchases.links} canManageSubscription />
+        </View>
       </Page>
       <BottomBar>
         <View style={styles.action}>
@@ -79,6 +83,7 @@ export function PurchaseForm({
 }
 
 const styles = StyleSheet.create({
-  page: { gap: SPACE.lg, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACE.sm },
+  page: { gap: SPACE.lg, paddingTop: SPACE.sm },
+  inset: { gap: SPACE.lg, paddingHorizontal: PAGE_MARGIN },
   action: { flex: 1, gap: SPACE.sm },
 });

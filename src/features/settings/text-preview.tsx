@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Passage } from '@/features/common/passage';
-import { getCommentaryStyle, useScaledFontSize } from '@/features/common/passage-style';
 import { useServices } from '@/features/common/services-context';
-import { useSetting } from '@/features/common/use-setting';
-import { Text } from '@/ui/text';
+import { Translation } from '@/features/common/translation';
 import { createStyles } from '@/ui/theme';
 import { RADIUS, SPACE } from '@/ui/tokens';
 
@@ -17,28 +15,11 @@ export function TextPreview(): ReactElement | null {
   const { t } = useLingui();
   const styles = useStyles();
   const item = useServices().library.getItem(PREVIEW_ITEM_ID);
-  const showMeaning = useSetting('showMeaning');
-  const showTransliteration = useSetting('showTransliteration');
-  const commentaryProps = {
-    language: 'en',
-    align: 'center',
-    allowFontScaling: false,
-    style: getCommentaryStyle(useScaledFontSize(), 'en'),
-  } as const;
   if (!item) return null;
   return (
     <View role="group" aria-label={t`Preview`} style={styles.preview}>
       <Passage item={item} align="center" />
-      {showTransliteration && (
-        <Text {...commentaryProps} tone="accent">
-          {item.transliteration}
-        </Text>
-      )}
-      {showMeaning && (
-        <Text {...commentaryProps} tone="muted">
-          {item.meaning}
-        </Text>
-      )}
+      <Translation item={item} align="center" />
     </View>
   );
 }
