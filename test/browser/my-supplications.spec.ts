@@ -84,3 +84,10 @@ test('a book item’s id is not a custom item, and leads to the Index', async ({
   await app.open('/my-supplications/11');
   await expect(page).toHaveURL('/');
 });
+
+test('each line of a mixed text keeps its own direction', async ({ app, page }) => {
+  const itemId = await addCustomItem(app, { text: `${TEXT}\nAn English line.` });
+  await page.getByTestId(`custom-item-${itemId}`).click();
+  await expect(app.getText('An English line.')).toHaveCSS('direction', 'ltr');
+  await expect(app.getText(TEXT)).toHaveCSS('direction', 'rtl');
+});

@@ -44,6 +44,6 @@ const useStyles = createStyles((colors) => ({
     paddingEnd: PAGE_MARGIN,
     paddingVertical: SPACE.md,
   },
-  besideButtons: { paddingEnd: SPACE.md },
-  buttons: { alignItems: 'center', justifyContent: 'center', paddingEnd: SPACE.sm },
+  besideButtons: { paddingEnd: SPACE.sm },
+  buttons: { alignItems: 'center', justifyContent: 'center', paddingEnd: SPACE.md },
 }));

@@ -1,8 +1,10 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { getItemText, isCustomItem, type Item } from '@/domain/book/item';
 import { breakAroundPassages } from '@/domain/book/text-segments';
 import { hasPauseMarks } from '@/domain/text/diacritics';
+import { splitDirectionBlocks } from '@/domain/text/direction-blocks';
 import { detectLanguage } from '@/domain/text/script';
 import { Text, type TextProps } from '@/ui/text';
 
@@ -16,25 +18,45 @@ interface PassageProps extends Pick<TextProps, 'align' | 'numberOfLines' | 'test
   readonly fontSize?: number;
 }
 
+// At one font size, Latin letters look much larger than Arabic ones.
+const LATIN_SIZE_RATIO = 0.8;
+
 /** An item's words, in the reader's font, size and diacritics mode. */
 export const Passage = memo(function Passage({
   item,
   fontSize,
   align = 'natural',
-  ...props
+  numberOfLines,
+  testID,
 }: PassageProps): ReactElement {
   const fontFamily = useSetting('fontFamily');
   const scaledFontSize = useScaledFontSize();
   const text = getItemText(item, useSetting('showDiacritics'));
-  const hasLineBreaks = item.quran.length > 0 && props.numberOfLines === undefined;
+  const isWhole = numberOfLines === undefined;
+
+  const getTextProps = (block: string): TextProps => {
+    const language = detectLanguage(block, 'ar');
+    const size = (fontSize ?? scaledFontSize) * (language === 'ar' ? 1 : LATIN_SIZE_RATIO);
+    const style = getPassageStyle(fontFamily, Math.round(size), hasPauseMarks(block));
+    return { align, language, allowFontScaling: false, style };
+  };
+
+  // A custom item may mix Arabic lines with others, and a Text has only one direction.
+  if (isCustomItem(item) && isWhole) {
+    return (
+      <View testID={testID}>
+        {splitDirectionBlocks(text).map((block, index) => (
+          <Text key={index} {...getTextProps(block)}>
+            {block}
+          </Text>
+        ))}
+      </View>
+    );
+  }
+
+  const hasLineBreaks = item.quran.length > 0 && isWhole;
   return (
-    <Text
-      {...props}
-      align={align}
-      language={detectLanguage(text, 'ar')}
-      allowFontScaling={false}
-      style={getPassageStyle(fontFamily, fontSize ?? scaledFontSize, hasPauseMarks(text))}
-    >
+    <Text {...getTextProps(text)} numberOfLines={numberOfLines} testID={testID}>
       {isCustomItem(item) ? (
         text
       ) : (

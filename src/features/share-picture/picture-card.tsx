@@ -6,6 +6,7 @@ import type { Item } from '@/domain/book/item';
 import { PICTURE_WIDTH } from '@/domain/sharing/picture-layout';
 import { detectLanguage } from '@/domain/text/script';
 import { APP_NAME } from '@/features/common/names';
+import { Passage } from '@/features/common/passage';
 import { useServices } from '@/features/common/services-context';
 import { useItemLabels } from '@/features/common/use-item-labels';
 import { useLocalization } from '@/features/common/use-localization';
@@ -13,8 +14,6 @@ import { Ornament } from '@/ui/ornament';
 import { Text, type TextProps } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';
-
-import { PicturePassage } from './picture-passage';
 
 interface PictureCardProps extends Pick<ViewProps, 'onLayout'> {
   readonly item: Item;
@@ -48,7 +47,7 @@ export function PictureCard({ item, fontSize, ...props }: PictureCardProps): Rea
             <CardLine text={name} variant={chapter ? 'body' : 'heading'} tone="accent" />
           )}
           <View style={styles.passage}>
-            <PicturePassage item={item} fontSize={fontSize} />
+            <Passage item={item} fontSize={fontSize} align="center" />
             {item.repeat > 1 && (
               <CardLine text={`×${formatNumber(item.repeat)}`} variant="heading" tone="accent" />
             )}

@@ -11,3 +11,7 @@ it('ends a long text between words', () => {
 it('shortens a text that has no spaces', () => {
   expect(createExcerpt('abcdefgh', 5)).toBe('abcde…');
 });
+
+it('stops before a line in the other direction', () => {
+  expect(createExcerpt('سطر\nline', 40)).toBe('سطر');
+});
