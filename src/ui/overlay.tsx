@@ -24,7 +24,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
       aria-label={label}
     >
