@@ -8,7 +8,33 @@
     />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <meta name="theme-color" />
     <style>
+      /* `paper` and `accent` of src/ui/tokens.ts */
+      :root {
+        --paper: #f8f2e4;
+        --accent: #1b5244;
+        color-scheme: light;
+        background: var(--paper);
+      }
+      :root[data-scheme='dark'] {
+        --paper: #0d0e0c;
+        --accent: #8bb8a1;
+        color-scheme: dark;
+      }
+      /* Quick taps must count, not zoom. The property is not inherited, and pinching still zooms. */
+      * {
+        touch-action: manipulation;
+      }
+      /* Inset, so that no scroll view clips it. The inner line shows on a filled control. */
+      :focus-visible:where(:not(input, textarea, [tabindex='-1'])),
+      [type='range']:focus-visible {
+        outline: 2px solid var(--accent);
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px var(--paper);
+      }
       html,
       body,
       #root {
@@ -31,8 +57,34 @@
         clip-path: inset(50%);
       }
     </style>
+    <script>
+      // Applies what src/platform/window-appearance.web.ts saved, before the first paint.
+      {
+        const root = document.documentElement;
+        const saved = { theme: 'system' };
+        try {
+          Object.assign(saved, JSON.parse(localStorage.getItem('hisn-appearance')));
+        } catch {
+          // The browser blocks storage, so the system's appearance applies.
+        }
+        const systemScheme = matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light';
+        const systemLanguage = navigator.languages
+          .map((tag) => tag.split('-')[0])
+          .find((language) => ['ar', 'en'].includes(language));
+        root.lang = saved.language ?? systemLanguage ?? 'en';
+        root.dir = root.lang === 'ar' ? 'rtl' : 'ltr';
+        root.dataset.scheme = saved.theme === 'system' ? systemScheme : saved.theme;
+        document.title = saved.title ?? document.title;
+        document.querySelector('meta[name="theme-color"]').content =
+          getComputedStyle(root).getPropertyValue('--paper');
+      }
+    </script>
   </head>
   <body>
+    <noscript>
+      <p lang="ar" dir="rtl">يحتاج حصن المسلم إلى تفعيل جافاسكربت في المتصفح.</p>
+      <p>Hisn al-Muslim needs JavaScript to be turned on.</p>
+    </noscript>
     <div id="root"></div>
     <div id="announcements" role="log" aria-live="polite"></div>
   </body>

@@ -34,9 +34,10 @@ export function AppearanceProvider({
       title: i18n._(APP_NAME),
       language,
       theme: preference,
+      scheme,
       backgroundColor,
     });
-  }, [device, i18n, language, preference, backgroundColor]);
+  }, [device, i18n, language, preference, scheme, backgroundColor]);
   useEffect(() => device.hideSplashScreen(), [device]);
 
   return (

@@ -1,16 +1,21 @@
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
 
 import { createObservable } from '@/domain/observable';
 import { useObservable } from '@/features/common/use-observable';
 import { type AppDependencies, Launcher } from '@/services/launcher';
 import { loadFonts } from '@/ui/fonts';
+import { runAfterPaint } from '@/ui/run-after-paint';
 
 import { AppearanceProvider } from './appearance-provider';
 import { LaunchedApp, type RouteContext } from './launched-app';
 import { UnexpectedFailure } from './unexpected-failure';
 
 /** Starts loading at once, without waiting for React, and returns the root component. */
-export function createApp(dependencies: AppDependencies, routes: RouteContext): ComponentType {
+export function createApp(
+  dependencies: AppDependencies,
+  routes: RouteContext,
+  onFirstScreen?: () => void,
+): ComponentType {
   const { device } = dependencies.ports;
   const launcher = new Launcher(dependencies);
   const status = createObservable<'loading' | 'ready' | 'failed'>('loading');
@@ -31,6 +36,9 @@ export function createApp(dependencies: AppDependencies, routes: RouteContext): 
   return function App(): ReactElement | null {
     const currentStatus = useObservable(status);
     const launch = useObservable(launcher.current);
+    useEffect(() => {
+      if (currentStatus === 'ready' && onFirstScreen) return runAfterPaint(onFirstScreen);
+    }, [currentStatus]);
     if (currentStatus === 'loading') return null;
     if (launch) return <LaunchedApp launch={launch} routes={routes} onRetry={loadApp} />;
     return (

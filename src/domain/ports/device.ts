@@ -6,6 +6,8 @@ export interface WindowAppearance {
   readonly title: string;
   readonly language: Language;
   readonly theme: ThemePreference;
+  /** What `theme` currently resolves to. */
+  readonly scheme: 'light' | 'dark';
   readonly backgroundColor: string;
 }
 
