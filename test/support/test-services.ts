@@ -1,3 +1,5 @@
+import logger from '@nozbe/watermelondb/utils/common/logger';
+
 import { Services } from '@/services/services';
 import type { Connection } from '@/storage/connection';
 import { READER_DATABASE } from '@/storage/reader-database';
@@ -6,6 +8,8 @@ import { Store } from '@/storage/store';
 
 import { book } from './book';
 import { createFakePorts } from './fake-ports';
+
+logger.silence();
 
 export function openMemoryDatabase(): Promise<Connection> {
   return openSqlite({ ...READER_DATABASE, name: ':memory:' });

@@ -54,6 +54,14 @@ test('an older release refuses a newer database instead of emptying it', async (
   ]);
 });
 
+test('the first open deletes no database', async () => {
+  const deleteDatabase = jest.spyOn(indexedDB, 'deleteDatabase');
+
+  await openBrowserDatabase(definition);
+
+  expect(deleteDatabase).not.toHaveBeenCalled();
+});
+
 test('an open that IndexedDB never answers times out', async () => {
   jest.useFakeTimers();
   jest.spyOn(indexedDB, 'open').mockReturnValue(new IDBOpenDBRequest());
