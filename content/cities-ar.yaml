@@ -9,6 +9,7 @@ SA:
   Jeddah: [جدة, Jeddah, Jiddah]
   Mecca: [مكة المكرمة, Makkah, مكة, Makkah al-Mukarramah, Mekka]
   Medina: [المدينة المنورة, Madinah, المدينة, Madinah al-Munawwarah]
+  Sultanah: [سلطانة, Sultanah]
   Dammam: [الدمام]
   Ta'if: [الطائف, Taif]
   Tabuk: [تبوك]

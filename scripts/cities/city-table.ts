@@ -21,15 +21,18 @@ export function buildCityTable(allCities: readonly GeoNamesCity[], namesYaml: st
   const cities = allCities.filter((city) => namesByCity.has(city) || isMajorCity(city));
   const countryCodes = [...new Set(cities.map((city) => city.countryCode))];
   const timeZones = [...new Set(cities.map((city) => city.timeZone))];
-  const ambiguousCities = findAmbiguousCities(cities);
+  // Includes unlisted namesakes, whose residents would otherwise take a listed city for their own.
+  const ambiguousCities = findAmbiguousCities(allCities);
 
   const rows = cities.map((city): CityRow => {
     const names = namesByCity.get(city) ?? [];
+    const region = ambiguousCities.has(city) ? city.region : '';
     return [
       names.find((name) => !isArabic(name)) ?? city.name,
       names.find(isArabic) ?? '',
       createSearchKey([...names, city.name, city.asciiName, ...getArabicAlternateNames(city)]),
-      ambiguousCities.has(city) ? city.region : '',
+      region,
+      createSearchKey([region]),
       countryCodes.indexOf(city.countryCode),
       timeZones.indexOf(city.timeZone),
       roundCoordinate(city.latitude),

@@ -34,11 +34,9 @@ export function suggestCities(cities: readonly City[], timeZone: string): readon
   return collectMatches(cities, [(city) => city.timeZone === timeZone, () => true]);
 }
 
-function matchesAnyField({ searchKey, country, region }: City, pattern: RegExp): boolean {
+function matchesAnyField({ searchKey, country, regionSearchKey }: City, pattern: RegExp): boolean {
   return (
-    pattern.test(searchKey) ||
-    pattern.test(country.searchKey) ||
-    (region !== null && pattern.test(normalizePlaceName(region)))
+    pattern.test(searchKey) || pattern.test(country.searchKey) || pattern.test(regionSearchKey)
   );
 }
 

@@ -12,6 +12,7 @@ export interface City {
   readonly searchKey: string;
   /** Null unless another city in the country has the same name. */
   readonly region: string | null;
+  readonly regionSearchKey: string;
   readonly country: Country;
   readonly latitude: number;
   readonly longitude: number;
@@ -24,6 +25,7 @@ export type CityRow = readonly [
   nameAr: string,
   searchKey: string,
   region: string,
+  regionSearchKey: string,
   countryIndex: number,
   timeZoneIndex: number,
   latitude: number,
@@ -39,13 +41,32 @@ export interface CityTable {
 
 export function decodeCities({ countries, timeZones, rows }: CityTable): readonly City[] {
   return rows.map((row) => {
-    const [en, ar, searchKey, region, countryIndex, timeZoneIndex, latitude, longitude] = row;
+    const [
+      en,
+      ar,
+      searchKey,
+      region,
+      regionSearchKey,
+      countryIndex,
+      timeZoneIndex,
+      latitude,
+      longitude,
+    ] = row;
     const country = countries[countryIndex];
     const timeZone = timeZones[timeZoneIndex];
     if (country === undefined || timeZone === undefined) {
       throw new RangeError(`countryIndex or timeZoneIndex is out of range for city "${en}"`);
     }
     const name = { en, ar: ar || en };
-    return { name, searchKey, region: region || null, country, latitude, longitude, timeZone };
+    return {
+      name,
+      searchKey,
+      region: region || null,
+      regionSearchKey,
+      country,
+      latitude,
+      longitude,
+      timeZone,
+    };
   });
 }

@@ -18,9 +18,9 @@ export interface AvailableTimetable {
 export type Timetable =
   AvailableTimetable | { readonly status: 'polar' | 'offsetsOutOfOrder'; readonly day: DayKey };
 
-/** Returns the times of the location's calendar day at `now`, or the reason that it has none. */
+/** Returns the times of the location's day at `now`, or the reason that it has none. */
 export function createTimetable(now: number, settings: PrayerSettings): Timetable {
-  const { day } = getZonedTime(now, settings.location.timeZone);
+  const day = getTimetableDay(now, settings);
   const times = calculatePrayerTimes(day, settings);
   if (!times) {
     const unadjustedTimes = calculatePrayerTimes(day, { ...settings, offsetMinutes: NO_OFFSETS });
@@ -29,6 +29,14 @@ export function createTimetable(now: number, settings: PrayerSettings): Timetabl
   const nextPrayer = PRAYERS.find((prayer) => times[prayer] > now) ?? null;
   const tomorrowTimes = nextPrayer ? null : calculatePrayerTimes(addDays(day, 1), settings);
   return { status: 'available', day, times, nextPrayer, tomorrowFajr: tomorrowTimes?.fajr ?? null };
+}
+
+/** The calendar day, unless the previous day's Isha falls after midnight and is still to come. */
+function getTimetableDay(now: number, settings: PrayerSettings): DayKey {
+  const { day } = getZonedTime(now, settings.location.timeZone);
+  const previousDay = addDays(day, -1);
+  const previousTimes = calculatePrayerTimes(previousDay, settings);
+  return previousTimes && previousTimes.isha > now ? previousDay : day;
 }
 
 /** Compares offsets, not names: zones have aliases, and neighbouring zones share a clock. */

@@ -33,16 +33,16 @@ interface DateFormatter {
 
 /** Does not use `Intl`, whose Arabic calendar and digits differ between systems. */
 export function useDateFormatter(): DateFormatter {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const { formatNumber } = useLocalization();
-  const translateName = (name: MessageDescriptor | undefined): string => (name ? i18n._(name) : '');
+  const translateName = (name: MessageDescriptor | undefined): string => (name ? t(name) : '');
   const getMonthName = (day: DayKey): string => translateName(MONTH_NAMES[parseDay(day).month - 1]);
   return {
     formatDay(day) {
       const weekdayName = translateName(WEEKDAYS[getWeekday(day) - 1]?.name);
       const dayOfMonth = formatNumber(parseDay(day).dayOfMonth);
       const monthName = getMonthName(day);
-      return t`${weekdayName} ${dayOfMonth} ${monthName}`;
+      return `${weekdayName} ${dayOfMonth} ${monthName}`;
     },
     formatDate(day) {
       const { dayOfMonth, year } = parseDay(day);

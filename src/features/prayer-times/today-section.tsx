@@ -37,7 +37,6 @@ export function TodaySection({ settings }: { readonly settings: PrayerSettings }
     <View>
       {hasTimeZoneMismatch(location, now, timeZone) && (
         <Notice
-          isWarning
           message={t`Your device is in a different time zone from this place. Times are shown by the place’s own clock.`}
           testID="time-zone-notice"
         >

@@ -10,7 +10,7 @@ import { RADIUS, SPACE } from '@/ui/tokens';
 
 const DOT_SIZE = 5;
 const DOT_GAP = 2;
-const DOTS_PER_ROW = 5;
+const DOTS_PER_ROW = 4;
 
 const STATUS_NAMES = {
   completed: msg({ message: 'Completed', context: 'daily set' }),

@@ -114,6 +114,10 @@ describe('buildCityTable', () => {
     expect(mismatched).toEqual([]);
   });
 
+  test('gives a region to a city whose namesakes are too small to be listed', () => {
+    expect(searchCities(cities, 'Spring Valley')[0]?.region).toBe('Nevada');
+  });
+
   test('rejects a name for an unknown city', () => {
     expect(() => buildCityTable(geoNamesCities, 'SA: { Atlantis: [أطلانطس] }')).toThrow(
       'SA.Atlantis matches no GeoNames city',

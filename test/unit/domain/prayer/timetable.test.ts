@@ -36,6 +36,20 @@ test('after Isha, the timetable has tomorrow’s Fajr', () => {
   });
 });
 
+test('an Isha after midnight is still the next prayer', () => {
+  const location = {
+    latitude: 64.14,
+    longitude: -21.9,
+    timeZone: 'Atlantic/Reykjavik',
+    name: null,
+  };
+  const timetable = createTimetable(
+    Date.parse('2026-06-22T00:15Z'),
+    createDefaultPrayerSettings(location, 'IS'),
+  );
+  expect(timetable).toMatchObject({ day: '2026-06-21', nextPrayer: 'isha' });
+});
+
 test('polar night is reported as the reason for no times', () => {
   expect(createTimetable(Date.parse('2026-12-21T12:00Z'), TROMSO).status).toBe('polar');
 });
