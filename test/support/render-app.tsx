@@ -1,6 +1,5 @@
 // The test entry: the real routes and shell, with fake ports handed in.
 import { act, configure, render, screen } from '@testing-library/react-native';
-import * as ExpoLinking from 'expo-linking';
 import { getMockContext } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
@@ -15,7 +14,7 @@ import { createMemoryStorage } from './memory-storage';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-export const routes = getMockContext('src/app');
+const routes = getMockContext('src/app');
 // Transforms the screens at import, where a cold Babel cache cannot exceed a test's timeout.
 routes.keys().forEach((key) => routes(key));
 jest.requireActual('@/ui/sheet-panel');
@@ -37,7 +36,7 @@ interface RenderOptions<PortOverrides> {
 
 function setLaunchUrl(url: string) {
   // expo-router reads the first on iOS, and the second on Android.
-  jest.spyOn(ExpoLinking, 'getLinkingURL').mockReturnValue(url);
+  jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValue(url);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
 }
 
