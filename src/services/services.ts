@@ -7,6 +7,7 @@ import type { TextSharing } from '@/domain/ports/text-sharing';
 import type { Store } from '@/storage/store';
 
 import { AdService } from './ad-service';
+import { BackupService } from './backup/backup-service';
 import { CountingService } from './counting-service';
 import { CustomItemsService } from './custom-items-service';
 import { FavouritesService } from './favourites-service';
@@ -29,6 +30,7 @@ import { TimeService } from './time-service';
 /** Constructed before the first screen, so constructors only wire: work belongs in `start`. */
 export class Services {
   readonly ads: AdService | undefined;
+  readonly backup: BackupService;
   readonly counting: CountingService;
   readonly customItems: CustomItemsService;
   readonly device: Device;
@@ -56,6 +58,7 @@ export class Services {
     this.textSharing = ports.textSharing;
     this.ads = ports.adSlot && new AdService(store, ports.adSlot, ports);
     this.purchases = ports.billing && new PurchaseService(store, ports.billing, ports);
+    this.backup = new BackupService(book, store, ports);
     this.library = new LibraryService(book, store);
     this.pinnedChapters = new PinnedChaptersService(store, ports.clock, this.library);
     this.search = new SearchService(this.library);

@@ -10,6 +10,7 @@ import { Page } from '@/ui/page';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 
+import { BackupSection } from './backup-section';
 import { CounterSection } from './counter-section';
 import { LanguageSection } from './language-section';
 import { PracticeSection } from './practice-section';
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactElement {
         <ThemeSection />
         <LanguageSection />
         <PracticeSection />
+        <BackupSection />
         {purchases && <PurchasesSection purchases={purchases} />}
         <Section title={t`The app`}>
           <Row icon={Info} title={t`About`} onPress={() => router.push('/about')} />

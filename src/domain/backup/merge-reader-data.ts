@@ -1,0 +1,49 @@
+import { getSessionKey } from '@/domain/counting/counter-session';
+import { MAX_CUSTOM_ITEM_COUNT } from '@/domain/custom-items/limits';
+import { MAX_REMINDER_COUNT } from '@/domain/reminders/reminder';
+
+import type { ReaderData } from './backup';
+import { BackupError } from './backup-error';
+import { mergeCustomItems } from './merge-custom-items';
+import { mergePersonalSet, mergePracticeDay, mergeReminders, mergeRows } from './merge-rows';
+
+/** The result has every row key of `local`, and merging `backup` into it again changes nothing. */
+export function mergeReaderData(local: ReaderData, backup: ReaderData): ReaderData {
+  return {
+    settings: { ...local.settings, ...backup.settings },
+    // The reader may have moved since the backup, and an old location gives wrong prayer times.
+    prayerSettings: local.prayerSettings ?? backup.prayerSettings,
+    customItems: mergeCustomItems(local.customItems, backup.customItems),
+    favourites: mergeRows(local.favourites, backup.favourites, (row) => row.itemId),
+    personalSet: mergePersonalSet(local.personalSet, backup.personalSet),
+    pinnedChapters: mergeRows(local.pinnedChapters, backup.pinnedChapters, (row) => row.chapterId),
+    reminders: mergeReminders(local.reminders, backup.reminders),
+    counterSessions: mergeRows(
+      local.counterSessions,
+      backup.counterSessions,
+      getSessionKey,
+      (localRow, backupRow) => (backupRow.count > localRow.count ? backupRow : localRow),
+    ),
+    recitationPositions: mergeRows(
+      local.recitationPositions,
+      backup.recitationPositions,
+      (row) => row.recitationKey,
+      (localRow, backupRow) => (backupRow.updatedAt > localRow.updatedAt ? backupRow : localRow),
+    ),
+    practiceDays: mergeRows(
+      local.practiceDays,
+      backup.practiceDays,
+      (row) => row.day,
+      mergePracticeDay,
+    ),
+  };
+}
+
+export function assertWithinLimits({ customItems, reminders }: ReaderData): void {
+  if (customItems.length > MAX_CUSTOM_ITEM_COUNT) {
+    throw new BackupError({ kind: 'tooManyCustomItems', count: customItems.length });
+  }
+  if (reminders.length > MAX_REMINDER_COUNT) {
+    throw new BackupError({ kind: 'tooManyReminders', count: reminders.length });
+  }
+}
