@@ -1,6 +1,6 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 
-import { navigateToIndex } from '@/features/common/navigation';
+import { dismissToIndex, navigateToIndex } from '@/features/common/navigation';
 
 import { UnexpectedFailure } from './unexpected-failure';
 
@@ -33,6 +33,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 }
 
 /** A navigator's `screenLayout`: an error in one screen leaves the others running. */
-export function renderInBoundary({ children }: ErrorBoundaryProps): ReactElement {
+export function renderScreenInBoundary({ children }: ErrorBoundaryProps): ReactElement {
+  return <ErrorBoundary onOpenIndex={dismissToIndex}>{children}</ErrorBoundary>;
+}
+
+export function renderTabInBoundary({ children }: ErrorBoundaryProps): ReactElement {
   return <ErrorBoundary onOpenIndex={navigateToIndex}>{children}</ErrorBoundary>;
 }

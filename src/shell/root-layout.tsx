@@ -9,7 +9,7 @@ import { hideToast } from '@/ui/toast';
 import { ToastHost } from '@/ui/toast-host';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
 
-import { renderInBoundary } from './error-boundary';
+import { renderScreenInBoundary } from './error-boundary';
 
 // Clears both the tab bar and a screen's bottom bar.
 const TOAST_OFFSET = 76;
@@ -36,7 +36,7 @@ export function RootLayout(): ReactElement {
       <ThemeProvider value={navigationTheme}>
         <Stack
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-          screenLayout={renderInBoundary}
+          screenLayout={renderScreenInBoundary}
           screenListeners={{ blur: hideToast }}
         />
       </ThemeProvider>

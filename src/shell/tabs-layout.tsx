@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import { hideToast } from '@/ui/toast';
 
-import { renderInBoundary } from './error-boundary';
+import { renderTabInBoundary } from './error-boundary';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={renderInBoundary}
+      screenLayout={renderTabInBoundary}
       screenListeners={{ blur: hideToast }}
       tabBar={(props) => <TabBar {...props} />}
     />

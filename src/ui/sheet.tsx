@@ -1,15 +1,7 @@
-import { lazy, type ReactElement, Suspense } from 'react';
+import { createLazyComponent } from './create-lazy-component';
 
-import type { SheetProps } from './sheet-panel';
-
-// The sheet brings Reanimated and Gesture Handler with it, which the first screen must not load.
-const SheetPanel = lazy(() => import('./sheet-panel'));
-
-/** A bottom sheet, open for as long as it is mounted. Keep form state in its children. */
-export function Sheet(props: SheetProps): ReactElement {
-  return (
-    <Suspense>
-      <SheetPanel {...props} />
-    </Suspense>
-  );
-}
+/**
+ * A bottom sheet, open for as long as it is mounted. Keep form state in its children.
+ * It brings Reanimated and Gesture Handler with it, which the first screen must not load.
+ */
+export const Sheet = createLazyComponent(() => import('./sheet-panel'));

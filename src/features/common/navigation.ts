@@ -2,9 +2,14 @@ import { router } from 'expo-router';
 
 import type { ChapterView } from '@/domain/practice/daily-set';
 
+/** For a stack screen. Unlike replace, dismissTo reuses the Index that is already in the stack. */
+export function dismissToIndex(): void {
+  router.dismissTo('/');
+}
+
+/** Also for a tab. `canDismiss` is false on a launch link's screen, so prefer `dismissToIndex`. */
 export function navigateToIndex(): void {
-  // Unlike replace, dismissTo reuses the Index that is already in the stack.
-  if (router.canDismiss()) router.dismissTo('/');
+  if (router.canDismiss()) dismissToIndex();
   else router.replace('/');
 }
 

@@ -1,9 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 
-import { navigateToIndex } from './navigation';
+import { dismissToIndex } from './navigation';
 
 /** Rendered for a bad link or an unknown id. */
 export function RedirectToIndex(): null {
-  useFocusEffect(navigateToIndex);
+  useFocusEffect(dismissToIndex);
   return null;
 }
