@@ -1,4 +1,4 @@
-import { getLinkingURL, parse } from 'expo-linking';
+import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
 import type { LocalAdSlot } from './local-ad-slot';
@@ -9,10 +9,10 @@ function readOption<Value extends string>(
   name: string,
   allowedValues: readonly Value[],
 ): Value | undefined {
-  const input = parse(url).queryParams?.[name];
+  const input = new URL(url).searchParams.get(name);
   const value = allowedValues.find((allowedValue) => allowedValue === input);
-  if (input !== undefined && value === undefined) {
-    console.error(`Ignored ${name}=${String(input)}: expected one of ${allowedValues.join(', ')}`);
+  if (input !== null && value === undefined) {
+    console.error(`Ignored ${name}=${input}: expected one of ${allowedValues.join(', ')}`);
   }
   return value;
 }
