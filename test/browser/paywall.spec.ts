@@ -5,7 +5,7 @@ const UNAVAILABLE_MESSAGE = 'Store unavailable, try later';
 test('the production entry has no paywall, purchase rows or banner', async ({ app, page }) => {
   await app.open('/paywall?banner=sample');
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Hisn al-Muslim');
-  await app.openTab('settings');
+  await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(app.getButton('About')).toBeVisible();
   await expect(page.getByRole('button', { name: /Remove ads|Restore purchases/ })).toHaveCount(0);
   await expect(page.getByTestId('ad-banner')).toHaveCount(0);
