@@ -2,7 +2,6 @@ import { type } from 'arktype';
 
 import { TARGET_RANGE } from '@/domain/counting/counter-session';
 import { getUtcDay, getUtcMidnight } from '@/domain/time/day-key';
-import { getUtcOffset } from '@/domain/time/zoned-time';
 
 function isCalendarDay(day: string): boolean {
   const midnight = getUtcMidnight(day);
@@ -10,18 +9,8 @@ function isCalendarDay(day: string): boolean {
   return !Number.isNaN(midnight) && getUtcDay(midnight) === day;
 }
 
-function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    getUtcOffset(0, timeZone);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 export const WholeNumber = type('number.integer & number.safe').atLeast(0);
 export const Timestamp = type('number.epoch').atLeast(0);
 export const Target = WholeNumber.atLeast(TARGET_RANGE.min).atMost(TARGET_RANGE.max);
 export const Day = type('string').narrow(isCalendarDay);
-export const TimeZone = type('string').narrow(isKnownTimeZone);
 export const NonBlankString = type('string.nonblank');

@@ -12,7 +12,7 @@ import {
 import { MAX_ANCHOR_OFFSET_MINUTES, MAX_LABEL_LENGTH } from '@/domain/reminders/reminder';
 import { FONT_FAMILIES, FONT_SIZE_RANGE, THEMES } from '@/domain/settings/settings';
 
-import { Day, NonBlankString, Target, Timestamp, TimeZone, WholeNumber } from './field-schemas';
+import { Day, NonBlankString, Target, Timestamp, WholeNumber } from './field-schemas';
 
 // Lower ids are reserved for the book's items.
 const MIN_CUSTOM_ITEM_ID = 100_000;
@@ -39,7 +39,8 @@ export const PrayerSettingsSchema = type({
   location: {
     latitude: '-90 <= number <= 90',
     longitude: '-180 <= number <= 180',
-    timeZone: TimeZone,
+    // Another device may list a zone that this one does not.
+    timeZone: NonBlankString,
     name: type({ ar: NonBlankString, en: NonBlankString }).or('null'),
   },
   method: type.enumerated(...CALCULATION_METHODS),

@@ -5,21 +5,30 @@ export interface ZonedTime {
   readonly minuteOfDay: number;
 }
 
+const FORMAT_OPTIONS: Intl.DateTimeFormatOptions = {
+  hour12: false,
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+};
+
 // Constructing a DateTimeFormat costs milliseconds, so each zone's instance is memoized.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS, timeZone });
+  } catch {
+    // Hermes throws for a name that the system does not list, such as a zone newer than an Android
+    // release. The device's own zone is nearly always that of the reader's location.
+    return new Intl.DateTimeFormat('en-US', FORMAT_OPTIONS);
+  }
+}
+
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formattersByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
+  const formatter = formattersByTimeZone.get(timeZone) ?? createFormatter(timeZone);
   formattersByTimeZone.set(timeZone, formatter);
   return formatter;
 }

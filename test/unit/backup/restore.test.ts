@@ -206,7 +206,7 @@ test.each([
   ['entitlement', { adsRemoved: true }],
   ['settings.fontSize', 23],
   ['settings.language', 'fr'],
-  ['prayerSettings.location.timeZone', 'Europe/Nowhere'],
+  ['prayerSettings.location.timeZone', ''],
   ['prayerSettings.location.latitude', 91],
   ['prayerSettings.offsetMinutes.fajr', 100_000],
   ['prayerSettings.offsetMinutes.isha', undefined],

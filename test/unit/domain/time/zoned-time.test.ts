@@ -13,6 +13,13 @@ describe('getUtcOffset', () => {
   ])('%s at %s is %i minutes ahead', (timeZone, instant, expectedMinutes) => {
     expect(getUtcOffset(Date.parse(instant), timeZone)).toBe(expectedMinutes * MINUTE_MS);
   });
+
+  test("a zone that the system does not list has the device's offset", () => {
+    const date = new Date('2026-07-01T12:00:00Z');
+    const expectedOffset = -date.getTimezoneOffset() * MINUTE_MS;
+
+    expect(getUtcOffset(date.getTime(), 'Asia/Unlisted')).toBeCloseTo(expectedOffset);
+  });
 });
 
 describe('getZonedTime', () => {
