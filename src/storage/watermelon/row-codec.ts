@@ -15,6 +15,13 @@ function getColumnName(field: string): string {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
+const SURROGATE_PAIR_OR_UNSTORABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
+
+// On iOS, WatermelonDB truncates a string at a NUL, and one lone surrogate fails the whole batch.
+function removeUnstorableCharacters(value: ColumnValue): ColumnValue {
+  return typeof value === 'string' ? value.replace(SURROGATE_PAIR_OR_UNSTORABLE, '$1') : value;
+}
+
 export function createSchema(version: number, tables: readonly Table[]): AppSchema {
   return appSchema({
     version,
@@ -51,7 +58,7 @@ export function createRowCodec(table: Table): RowCodec {
       const values: Record<string, ColumnValue> = {};
       for (const { field, name, isJson } of columns) {
         const value = (row as Record<string, ColumnValue>)[field] ?? null;
-        values[name] = isJson ? JSON.stringify(value) : value;
+        values[name] = isJson ? JSON.stringify(value) : removeUnstorableCharacters(value);
       }
       return values;
     },

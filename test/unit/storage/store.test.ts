@@ -53,6 +53,15 @@ describe.each(ADAPTERS)('on $adapter', ({ openDatabase }) => {
     expect((await openStore()).getAll(customItemsTable)).toEqual([item]);
   });
 
+  test.each(['\0', '\uD83E', '\uDD32'])('%j is left out of stored text', async (character) => {
+    const text = `a${character}b`;
+    const item = { id: 1, text, repeat: 1, title: null, source: null, updatedAt: 5 };
+
+    await store.write((transaction) => transaction.put(customItemsTable, item));
+
+    expect((await openStore()).getAll(customItemsTable)).toEqual([{ ...item, text: 'ab' }]);
+  });
+
   test('100 concurrent writes each see the one before', async () => {
     await putFavourite({ ...FAVOURITE, createdAt: 0 });
 
