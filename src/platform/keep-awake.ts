@@ -7,6 +7,14 @@ import { subscribeToForeground } from './foreground';
 // A browser refuses the lock on low battery, and Android refuses it without a current activity.
 function ignoreRefusal(): void {}
 
+// Android keeps a tag whose release it refused, and ignores every activation while it has one.
+function releaseInForeground(tag: string): void {
+  const unsubscribe = subscribeToForeground(() => {
+    unsubscribe();
+    deactivateKeepAwake(tag).catch(ignoreRefusal);
+  });
+}
+
 export function keepScreenAwake(tag: string): Unsubscribe {
   let activation = activateKeepAwakeAsync(tag).catch(ignoreRefusal);
   // A browser releases the lock whenever the page is hidden.
@@ -15,6 +23,6 @@ export function keepScreenAwake(tag: string): Unsubscribe {
   });
   return () => {
     unsubscribe();
-    activation.then(() => deactivateKeepAwake(tag)).catch(ignoreRefusal);
+    activation.then(() => deactivateKeepAwake(tag)).catch(() => releaseInForeground(tag));
   };
 }

@@ -152,6 +152,18 @@ describe('keeping the screen awake', () => {
     expect([...activeTags]).toEqual([]);
   });
 
+  test('is released in the foreground if its activity was destroyed first', async () => {
+    nativeKeepAwake.deactivate.mockRejectedValueOnce(new Error('no current activity'));
+    keepScreenAwake('screen')();
+    await flushPromises();
+    const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+    onAppStateChange('active');
+    await flushPromises();
+
+    expect([...activeTags]).toEqual([]);
+  });
+
   test('is requested again in the foreground after a refusal', async () => {
     nativeKeepAwake.activate.mockRejectedValueOnce(new Error('no current activity'));
     keepScreenAwake('screen');
