@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser-test';
 import { tapCountPad } from '../support/counting';
+import { tapWithOverlap } from '../support/gestures';
 
 test('200 quick taps survive an immediate reload', async ({ app, page }) => {
   await app.open('/counter');
@@ -22,6 +23,16 @@ test('200 taps in one burst survive closing the tab', async ({ app, page, contex
   await nextPage.goto('/counter?item=331');
   await expect(nextPage.getByTestId('count-value')).toHaveText('200');
 });
+
+for (const testId of ['count-pad', 'recite-text']) {
+  test(`a tap on the pad counts while a finger is still on ${testId}`, async ({ app, page }) => {
+    await app.open('/counter?item=331');
+
+    await tapWithOverlap(page.getByTestId(testId), page.getByTestId('count-pad'));
+
+    await expect(page.getByTestId('count-value')).toHaveText('2');
+  });
+}
 
 test('counting past the target keeps a full ring and vibrates once', async ({ app, page }) => {
   await app.open('/counter?item=331');

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 const STEP_COUNT = 8;
+const FINGER_SPACING = 40;
 
 async function getCenter(locator: Locator) {
   // Waits until the element is at rest and receives pointer events.
@@ -29,4 +30,20 @@ export async function dragByTouch(locator: Locator, { deltaX = 0, deltaY = 0 }) 
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Taps `first` and `second` with two fingers, the second landing before the first has lifted. */
+export async function tapWithOverlap(first: Locator, second: Locator) {
+  const page = first.page();
+  const firstTouch = { id: 0, ...(await getCenter(first)) };
+  const { x, y } = await getCenter(second);
+  const secondTouch = { id: 1, x: x + FINGER_SPACING, y };
+  const session = await page.context().newCDPSession(page);
+  const events = [
+    { type: 'touchStart', touchPoints: [firstTouch] },
+    { type: 'touchStart', touchPoints: [firstTouch, secondTouch] },
+    { type: 'touchEnd', touchPoints: [firstTouch] },
+    { type: 'touchEnd', touchPoints: [secondTouch] },
+  ];
+  for (const event of events) await session.send('Input.dispatchTouchEvent', event);
 }

@@ -9,6 +9,7 @@ import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useTapHandlers } from '@/ui/use-tap-handlers';
 
 interface CountButtonProps {
   readonly item: Item;
@@ -22,12 +23,13 @@ export function CountButton({ item, count, status, onPress }: CountButtonProps):
   const { t } = useLingui();
   const styles = useStyles();
   const statusId = useId();
+  const tapHandlers = useTapHandlers(onPress);
   const isComplete = count >= item.repeat;
   return (
     <Touchable
       aria-label={t`Count one`}
       aria-describedby={statusId}
-      onPress={onPress}
+      {...tapHandlers}
       style={[styles.button, isComplete && styles.complete]}
       testID={`count-${item.id}`}
     >

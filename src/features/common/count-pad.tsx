@@ -6,6 +6,7 @@ import { Ring } from '@/ui/ring';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useTapHandlers } from '@/ui/use-tap-handlers';
 
 import { useLocalization } from './use-localization';
 
@@ -21,6 +22,7 @@ export function CountPad({ count, target, ringSize, onTap }: CountPadProps): Rea
   const { formatNumber } = useLocalization();
   const countId = useId();
   const captionId = useId();
+  const tapHandlers = useTapHandlers(onTap);
   const isComplete = count >= target;
   const formattedCount = formatNumber(count);
   const formattedTarget = formatNumber(target);
@@ -32,7 +34,7 @@ export function CountPad({ count, target, ringSize, onTap }: CountPadProps): Rea
       aria-label={t`Count one`}
       aria-describedby={`${countId} ${captionId}`}
       accessibilityHint={`${formattedCount} ${targetCaption}`}
-      onPress={onTap}
+      {...tapHandlers}
       pressEffect="fade"
       style={styles.pad}
       testID="count-pad"
