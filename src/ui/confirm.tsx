@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from './button';
@@ -7,6 +7,7 @@ import { Overlay } from './overlay';
 import { Text } from './text';
 import { createStyles } from './theme';
 import { RADIUS, SPACE } from './tokens';
+import type { CloseModal } from './use-modal-dismissal';
 
 interface ConfirmProps {
   readonly title: string;
@@ -31,12 +32,9 @@ export function Confirm({
 }: ConfirmProps): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
-  const handleConfirm = (): void => {
-    onClose();
-    onConfirm();
-  };
+  const closeRef = useRef<CloseModal>(null);
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={onClose} closeRef={closeRef}>
       <View style={styles.frame}>
         <ScrollView
           style={styles.dialog}
@@ -53,7 +51,7 @@ export function Confirm({
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel}
-              onPress={handleConfirm}
+              onPress={() => closeRef.current?.(onConfirm)}
               style={styles.button}
               testID="confirm-yes"
             />

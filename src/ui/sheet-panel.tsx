@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,11 +12,13 @@ import { Overlay } from './overlay';
 import { Text } from './text';
 import { createStyles } from './theme';
 import { COLUMN_STYLE, PAGE_MARGIN, RADIUS, SPACE } from './tokens';
+import type { CloseModal } from './use-modal-dismissal';
 
 export interface SheetProps {
   readonly title: string;
   /** A request to close. The owner unmounts the sheet, or first asks about unsaved input. */
   readonly onClose: () => void;
+  readonly closeRef?: Ref<CloseModal>;
   /** Fills the screen instead of fitting the content, for content whose height keeps changing. */
   readonly isFullHeight?: boolean;
   /** Disables swiping down, which cannot be cancelled once the sheet has slid away. */
@@ -35,6 +37,7 @@ const ANIMATION_CONFIG = { duration: 180 };
 export default function SheetPanel({
   title,
   onClose,
+  closeRef,
   isFullHeight = false,
   hasUnsavedInput = false,
   children,
@@ -43,7 +46,7 @@ export default function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={onClose} closeRef={closeRef}>
       <GestureHandlerRootView style={styles.column}>
         <BottomSheet
           // The defaults would present the whole sheet as one slider named "Bottom Sheet".

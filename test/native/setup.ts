@@ -15,3 +15,7 @@ MISSING_INTL_APIS.forEach((name) => Reflect.deleteProperty(Intl, name));
 
 // Babel inlines this variable, but expo-router is not transformed.
 Object.assign(process.env, { EXPO_OS: Platform.OS });
+
+jest.mock('react-native/Libraries/Modal/Modal', () =>
+  jest.requireActual('../support/native-modal'),
+);
