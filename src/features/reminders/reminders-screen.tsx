@@ -39,7 +39,7 @@ export function RemindersScreen(): ReactElement {
           <EmptyState
             icon={Bell}
             title={t`No reminders yet`}
-            message={t`Start with one of these, or add your own.`}
+            message={t`Choose one, or add your own.`}
           >
             {suggestions}
           </EmptyState>

@@ -29,8 +29,9 @@ async function watchPermission(listener: () => void, signal: AbortSignal): Promi
 async function showNotification(request: NotificationRequest, onTap: () => void): Promise<void> {
   if (getPermission() !== 'granted') return;
   const { title, body, payload } = request;
+  const data = { payload, path: getNotificationPath(payload) };
   // No `tag`: a notification that replaces yesterday's by tag would arrive silently.
-  const options = { body, data: { payload, path: getNotificationPath(payload) } };
+  const options = { body, data, icon: '/icons/icon-192.png' };
   try {
     const notification = new Notification(title, options);
     notification.onclick = () => {
