@@ -9,8 +9,9 @@ import {
   useImperativeHandle,
   useRef,
 } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native';
 
+import { Backdrop } from './backdrop';
 import { DirectionRoot } from './direction-root';
 import { useTheme } from './theme';
 import { type CloseModal, useModalDismissal } from './use-modal-dismissal';
@@ -56,12 +57,7 @@ export function Overlay({ label, onClose, closeRef, children }: OverlayProps): R
       aria-label={label}
     >
       <DirectionRoot>
-        {/* Not a Pressable, which would take the dialog's initial focus. */}
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        />
+        <Backdrop backgroundColor={colors.scrim} onPress={onClose} />
         <NestedCloseRefContext value={nestedCloseRef}>{children}</NestedCloseRefContext>
       </DirectionRoot>
     </Modal>

@@ -6,6 +6,7 @@ import { Platform, TextInput, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Backdrop } from './backdrop';
 import { IconButton } from './icon-button';
 import { type InputComponent, InputComponentContext } from './input';
 import { Overlay } from './overlay';
@@ -48,6 +49,8 @@ export default function SheetPanel({
   return (
     <Overlay label={title} onClose={onClose} closeRef={closeRef}>
       <GestureHandlerRootView style={styles.column}>
+        {/* On Android, this root view ignores pointerEvents and covers the Overlay's backdrop. */}
+        {Platform.OS === 'android' && <Backdrop onPress={onClose} />}
         <BottomSheet
           // The defaults would present the whole sheet as one slider named "Bottom Sheet".
           accessible={false}
