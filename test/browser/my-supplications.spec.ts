@@ -50,7 +50,8 @@ test('an edit shows on the card and in the list', async ({ app, page }) => {
 });
 
 test('every way out of the editor asks before typed text is lost', async ({ app, page }) => {
-  await app.open('/my-supplications');
+  await app.open('/favourites');
+  await app.getButton('My supplications').click();
   await app.getButton('Add a supplication').click();
   const textInput = page.getByTestId('custom-text-input');
   await textInput.fill(TEXT);
@@ -66,6 +67,7 @@ test('every way out of the editor asks before typed text is lost', async ({ app,
   await app.getButton('Close').click();
   await app.getButton('Discard').click();
   await expect(app.getText('Keep your own supplications here')).toBeVisible();
+  await expect(page).toHaveURL('/my-supplications');
 });
 
 test('undoing a deletion brings back the item with its star', async ({ app, page }) => {
@@ -75,6 +77,7 @@ test('undoing a deletion brings back the item with its star', async ({ app, page
   await app.open('/favourites');
   await page.getByTestId(`favourite-${itemId}`).click();
   await app.getButton('Delete').click();
+  await page.getByTestId('confirm-yes').click();
   await expect(app.getText('No favourites yet — tap the star on any supplication.')).toBeVisible();
   await app.getButton('Undo').click();
   await expectRowIds(app, 'favourite', [itemId]);

@@ -17,6 +17,7 @@ import { useSaveFailureHandler } from '@/features/common/use-save-failure-handle
 import { useUndoToast } from '@/features/common/use-undo-toast';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
+import { Confirm } from '@/ui/confirm';
 import { Page } from '@/ui/page';
 
 function CustomItemCard({ item }: { readonly item: Item }): ReactElement {
@@ -34,6 +35,7 @@ export function CustomItemScreen(): ReactElement {
   const item = useSelector(library.customItems, (items) =>
     items.has(itemId) ? library.getItem(itemId) : undefined,
   );
+  const [isConfirming, setIsConfirming] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
 
   const deleteItem = async (): Promise<void> => {
@@ -69,10 +71,20 @@ export function CustomItemScreen(): ReactElement {
           icon={Trash}
           label={t`Delete`}
           disabled={isDeleting}
-          onPress={() => void deleteItem()}
+          onPress={() => setIsConfirming(true)}
           style={styles.button}
         />
       </BottomBar>
+      {/* Undo alone is not enough: it ends at the next navigation, which a double tap can cause. */}
+      {isConfirming && (
+        <Confirm
+          title={t`Delete this supplication?`}
+          confirmLabel={t`Delete`}
+          isDestructive
+          onConfirm={() => void deleteItem()}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </ReadingScreen>
   );
 }

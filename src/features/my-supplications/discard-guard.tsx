@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 
 import { Confirm } from '@/ui/confirm';
 
-import { useUnloadWarning } from './use-unload-warning';
+import { useBrowserExitGuard } from './use-browser-exit-guard';
 
 /** Asks before any button, gesture or link removes a screen that has unsaved input. */
 export function DiscardGuard({
@@ -17,7 +17,7 @@ export function DiscardGuard({
   const { t } = useLingui();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  useUnloadWarning(hasUnsavedInput);
+  useBrowserExitGuard(hasUnsavedInput);
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);

@@ -1,2 +1,0 @@
-/** Does nothing on a phone, where there is no page to close or reload. */
-export const useUnloadWarning: (isEnabled: boolean) => void = () => {};
