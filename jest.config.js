@@ -51,7 +51,9 @@ module.exports = {
     {
       displayName: 'unit',
       // Jest's CommonJS runtime cannot run import().
-      transform: { '\\.[jt]sx?$': ['babel-jest', { plugins: ['@babel/transform-dynamic-import'] }] },
+      transform: {
+        '\\.[jt]sx?$': ['babel-jest', { plugins: ['@babel/transform-dynamic-import'] }],
+      },
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       setupFiles: ['<rootDir>/test/unit/setup.ts'],

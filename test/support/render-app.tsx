@@ -15,9 +15,10 @@ import { createMemoryStorage } from './memory-storage';
 configure({ asyncUtilTimeout: 20_000 });
 
 const routes = getMockContext('src/app');
-// Transforms the screens at import, where a cold Babel cache cannot exceed a test's timeout.
+// Transforms the screens and large lazy modules now, so a cold Babel cache causes no test timeout.
 routes.keys().forEach((key) => routes(key));
 jest.requireActual('@/ui/sheet-panel');
+jest.requireActual('arktype');
 
 // Timers are real, so animations and database writes update the screen outside act().
 beforeAll(() => Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
