@@ -21,7 +21,7 @@ interface IndexedCustomItem extends CustomItem {
 
 function convertRow({ match }: RankedRow, queryOccasion: Occasion | null): SearchResult {
   const { field, chapterId, itemId, text } = match.passage;
-  const terms = match.phrase === null ? match.terms : [match.phrase];
+  const terms = match.phrase === null ? [...new Set(match.terms)].sort() : [match.phrase];
   const occasions = chapterId !== null && itemId === null ? getChapterOccasions(chapterId) : [];
   const occasion = occasions.find((candidate) => candidate === queryOccasion) ?? null;
   return { field, chapterId, itemId, text, terms, occasion };

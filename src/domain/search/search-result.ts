@@ -11,3 +11,7 @@ export interface SearchResult extends Omit<Passage, 'field'> {
   /** The chapter's view that the query names, such as the evening. Null when there is an item. */
   readonly occasion: Occasion | null;
 }
+
+export function areResultsEqual(first: SearchResult, second: SearchResult): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
+}

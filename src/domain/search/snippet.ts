@@ -20,7 +20,7 @@ function flagMatches(tokens: readonly string[], { field, terms }: SearchResult):
     return key === '' ? [] : key.split(' ').map((word) => ({ word, tokenIndex }));
   });
   const flags = tokens.map(() => false);
-  for (const termWords of [...new Set(terms)].map((term) => term.split(' '))) {
+  for (const termWords of terms.map((term) => term.split(' '))) {
     for (let start = 0; start < words.length; start++) {
       if (!termWords.every((word, offset) => words[start + offset]?.word === word)) continue;
       for (const { tokenIndex } of words.slice(start, start + termWords.length)) {

@@ -4,7 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { SearchResult } from '@/domain/search/search-result';
+import { areResultsEqual, type SearchResult } from '@/domain/search/search-result';
 import { createSnippet } from '@/domain/search/snippet';
 import { detectLanguage } from '@/domain/text/script';
 import { Text } from '@/ui/text';
@@ -45,6 +45,15 @@ function Snippet({ result }: { readonly result: SearchResult }): ReactNode {
       )}
     </Fragment>
   ));
+}
+
+// Most keystrokes only extend a word, and yield new but equal results.
+function arePropsEqual(previous: SearchResultRowProps, next: SearchResultRowProps): boolean {
+  return (
+    previous.onSelect === next.onSelect &&
+    previous.testID === next.testID &&
+    areResultsEqual(previous.result, next.result)
+  );
 }
 
 /** A chapter or a custom item, with the reason that it matched. */
@@ -93,7 +102,7 @@ export const SearchResultRow = memo(function SearchResultRow({
       )}
     </ChapterRow>
   );
-});
+}, arePropsEqual);
 
 const useStyles = createStyles((colors) => ({
   explanation: {

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Topic } from '@/domain/book/book';
@@ -7,20 +7,21 @@ import { AdBanner } from '@/features/common/ad-banner';
 import { APP_NAME } from '@/features/common/names';
 import { Screen } from '@/features/common/screen';
 import { useServices } from '@/features/common/services-context';
-import { Page } from '@/ui/page';
 import { SearchField } from '@/ui/search-field';
 import { COLUMN_STYLE, PAGE_MARGIN, SPACE } from '@/ui/tokens';
 
 import { CounterButton } from './counter-button';
 import { SearchResults } from './search-results';
 import { TableOfContents } from './table-of-contents';
-import { TopicFilter } from './topic-filter';
+import { useDisplayedQuery } from './use-displayed-query';
 
 // Holds the query below the Screen, so that a keystroke does not render the top bar again.
 function SearchableIndex(): ReactElement {
   const { t } = useLingui();
   const { search } = useServices();
   const [query, setQuery] = useState('');
+  const displayedQuery = useDisplayedQuery(query.trim());
+  const clearQuery = useCallback(() => setQuery(''), []);
   const [topic, setTopic] = useState<Topic | null>(null);
   return (
     <>
@@ -33,14 +34,16 @@ function SearchableIndex(): ReactElement {
           testID="search-input"
         />
       </View>
-      {query.trim() === '' ? (
-        <Page>
-          <TopicFilter topic={topic} onChange={setTopic} />
-          <TableOfContents topic={topic} />
-        </Page>
-      ) : (
-        <SearchResults query={query} onClear={() => setQuery('')} />
-      )}
+      <View
+        collapsable={false}
+        style={[styles.list, displayedQuery !== query.trim() && styles.stale]}
+      >
+        {displayedQuery === '' ? (
+          <TableOfContents topic={topic} onTopicChange={setTopic} />
+        ) : (
+          <SearchResults query={displayedQuery} onClear={clearQuery} />
+        )}
+      </View>
     </>
   );
 }
@@ -57,4 +60,7 @@ export function IndexScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   field: { ...COLUMN_STYLE, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACE.sm },
+  list: { flex: 1 },
+  // A row that is about to be replaced must not take a tap.
+  stale: { pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useSearch } from '@/features/common/use-search';
 import { Button } from '@/ui/button';
@@ -16,7 +16,10 @@ interface SearchResultsProps {
   readonly onClear: () => void;
 }
 
-export function SearchResults({ query, onClear }: SearchResultsProps): ReactElement {
+export const SearchResults = memo(function SearchResults({
+  query,
+  onClear,
+}: SearchResultsProps): ReactElement {
   const { t } = useLingui();
   const { results, isComplete } = useSearch(query);
   useResultAnnouncement(isComplete ? results.length : null);
@@ -36,4 +39,4 @@ export function SearchResults({ query, onClear }: SearchResultsProps): ReactElem
       )}
     </Page>
   );
-}
+});

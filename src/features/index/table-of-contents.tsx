@@ -1,15 +1,22 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Topic } from '@/domain/book/book';
 import { NowCard } from '@/features/common/now-card';
 import { useServices } from '@/features/common/services-context';
 import { useObservable } from '@/features/common/use-observable';
+import { Page } from '@/ui/page';
 import { Section } from '@/ui/section';
 
 import { ChapterList } from './chapter-list';
+import { TopicFilter } from './topic-filter';
 
-export function TableOfContents({ topic }: { readonly topic: Topic | null }): ReactElement {
+interface TableOfContentsProps {
+  readonly topic: Topic | null;
+  readonly onTopicChange: (topic: Topic | null) => void;
+}
+
+function Chapters({ topic }: { readonly topic: Topic | null }): ReactElement {
   const { t } = useLingui();
   const { library, pinnedChapters } = useServices();
   const pinned = useObservable(pinnedChapters.chapters);
@@ -31,3 +38,15 @@ export function TableOfContents({ topic }: { readonly topic: Topic | null }): Re
     </>
   );
 }
+
+export const TableOfContents = memo(function TableOfContents({
+  topic,
+  onTopicChange,
+}: TableOfContentsProps): ReactElement {
+  return (
+    <Page>
+      <TopicFilter topic={topic} onChange={onTopicChange} />
+      <Chapters topic={topic} />
+    </Page>
+  );
+});

@@ -4,7 +4,8 @@ import type { SearchResult } from '@/domain/search/search-result';
 
 /** The rows that fit above the keyboard. */
 const URGENT_ROW_COUNT = 5;
-const DEBOUNCE_MS = 200;
+/** Longer than the usual interval between two keystrokes. */
+const DEBOUNCE_MS = 400;
 
 export function getRowKey({ chapterId, itemId }: SearchResult): string {
   return chapterId === null ? `custom-result-${itemId}` : `chapter-${chapterId}`;
