@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 
+import { SCROLL_VIEW_STYLE } from './page';
 import { COLUMN_STYLE, SPACE } from './tokens';
 
 interface PageListProps<Row> extends FlatListProps<Row> {
@@ -15,6 +16,7 @@ export function PageList<Row>(props: PageListProps<Row>): ReactElement {
       initialNumToRender={8}
       windowSize={5}
       {...props}
+      style={[SCROLL_VIEW_STYLE, props.style]}
       contentContainerStyle={styles.content}
     />
   );

@@ -4,6 +4,7 @@ import { FlatList, Keyboard, Platform } from 'react-native';
 
 import type { SearchResult } from '@/domain/search/search-result';
 import { SearchResultRow } from '@/features/common/search-result-row';
+import { SCROLL_VIEW_STYLE } from '@/ui/page';
 import { COLUMN_STYLE } from '@/ui/tokens';
 
 import { getRowKey, useResultRows } from './use-result-rows';
@@ -45,6 +46,7 @@ export function ResultList({ query, results }: ResultListProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       // react-native-web would blur the field on any scroll, including the one above.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      style={SCROLL_VIEW_STYLE}
       contentContainerStyle={COLUMN_STYLE}
     />
   );
