@@ -35,7 +35,7 @@ export function DatabaseGate({ status, onRetry, children }: DatabaseGateProps): 
     return (
       <FailureScreen
         title={t`Your saved data could not be opened`}
-        message={t`Nothing has been erased. You can still read the book, but nothing can be saved for now.`}
+        message={t`You can still read the book, but nothing can be saved for now.`}
       >
         <RetryDatabaseButton onRetry={onRetry} />
         <Button
