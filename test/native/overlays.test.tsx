@@ -7,12 +7,6 @@ import { Platform } from 'react-native';
 
 import '@/features/reminders/reminder-editor';
 
-// expo-router's test library mocks Reanimated, on which the real sheet cannot run.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 // iOS must keep the outer modal until the inner one's dismissal has been reported.
 const MODAL_COUNT_BEFORE_DISMISSAL = Platform.OS === 'ios' ? 1 : 0;
 

@@ -15,12 +15,6 @@ import { book } from '../support/book';
 import { createReminder, createReminders } from '../support/reminders';
 import { renderApp } from '../support/render-app';
 
-// expo-router's test library mocks Reanimated, on which the real sheet cannot run.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 const CHAPTER_ID = 2;
 const CHAPTER_TITLE = book.chapters.find(({ id }) => id === CHAPTER_ID)!.titleEn;
 

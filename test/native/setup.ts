@@ -30,3 +30,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 for (const name of ['DatePicker', 'MaterialDatePicker', 'MaterialTimePicker', 'TimePicker']) {
   NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
 }
+
+// One copy for the router and for renderApp's launch URL, whichever of them is imported first.
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking') }));
