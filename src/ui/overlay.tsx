@@ -8,8 +8,9 @@ import {
   useEffect,
   useImperativeHandle,
   useRef,
+  useState,
 } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { Backdrop } from './backdrop';
 import { DirectionRoot } from './direction-root';
@@ -18,6 +19,7 @@ import { type CloseModal, useModalDismissal } from './use-modal-dismissal';
 
 /** The ref through which an Overlay closes the one nested in it. Null outside any Overlay. */
 const NestedCloseRefContext = createContext<Ref<CloseModal>>(null);
+const SetCoveredContext = createContext<(isCovered: boolean) => void>(() => {});
 
 interface OverlayProps {
   /** The dialog's accessible name. */
@@ -46,6 +48,14 @@ export function Overlay({ label, onClose, closeRef, children }: OverlayProps): R
     });
   }, [navigation, onClose, parentRef]);
 
+  // react-native-web takes the dialog role from a covered modal, but leaves it exposed.
+  const [isCovered, setIsCovered] = useState(false);
+  const setParentCovered = use(SetCoveredContext);
+  useEffect(() => {
+    setParentCovered(true);
+    return () => setParentCovered(false);
+  }, [setParentCovered]);
+
   return (
     <Modal
       {...modalProps}
@@ -55,10 +65,13 @@ export function Overlay({ label, onClose, closeRef, children }: OverlayProps): R
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
       aria-label={label}
+      aria-hidden={isCovered && Platform.OS === 'web'}
     >
       <DirectionRoot>
         <Backdrop backgroundColor={colors.scrim} onPress={onClose} />
-        <NestedCloseRefContext value={nestedCloseRef}>{children}</NestedCloseRefContext>
+        <NestedCloseRefContext value={nestedCloseRef}>
+          <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
+        </NestedCloseRefContext>
       </DirectionRoot>
     </Modal>
   );
