@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Reminder } from '@/domain/reminders/reminder';
@@ -11,8 +11,10 @@ import { useServices } from '@/features/common/services-context';
 import { useObservable } from '@/features/common/use-observable';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
+import { createLazyComponent } from '@/ui/create-lazy-component';
 import { EmptyState } from '@/ui/empty-state';
 import { Page } from '@/ui/page';
+import { runAfterPaint } from '@/ui/run-after-paint';
 import { Section } from '@/ui/section';
 import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
 
@@ -22,12 +24,18 @@ import { ReminderRow } from './reminder-row';
 import { SuggestionButton } from './suggestion-button';
 
 // The editor brings arktype with it, which the first screen must not load.
-const ReminderEditor = lazy(() => import('./reminder-editor'));
+const ReminderEditor = createLazyComponent(() => import('./reminder-editor'));
+
+function preloadEditor(): void {
+  // A failed load is retried, and reported, when the editor opens.
+  void Promise.allSettled([import('./reminder-editor'), import('@/ui/sheet-panel')]);
+}
 
 export function RemindersScreen(): ReactElement {
   const { t } = useLingui();
   const reminders = useObservable(useServices().reminders.all);
   const [editor, setEditor] = useState<{ reminder: Reminder | null } | null>(null);
+  useEffect(() => runAfterPaint(preloadEditor), []);
   const suggestions = listSuggestedSets(reminders).map((setId) => (
     <SuggestionButton key={setId} setId={setId} />
   ));
@@ -67,11 +75,7 @@ export function RemindersScreen(): ReactElement {
           testID="reminder-add"
         />
       </BottomBar>
-      {editor && (
-        <Suspense>
-          <ReminderEditor reminder={editor.reminder} onClose={() => setEditor(null)} />
-        </Suspense>
-      )}
+      {editor && <ReminderEditor reminder={editor.reminder} onClose={() => setEditor(null)} />}
     </Screen>
   );
 }
