@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Topic } from '@/domain/book/book';
@@ -13,14 +13,14 @@ import { COLUMN_STYLE, PAGE_MARGIN, SPACE } from '@/ui/tokens';
 import { CounterButton } from './counter-button';
 import { SearchResults } from './search-results';
 import { TableOfContents } from './table-of-contents';
-import { useDisplayedQuery } from './use-displayed-query';
 
 // Holds the query below the Screen, so that a keystroke does not render the top bar again.
 function SearchableIndex(): ReactElement {
   const { t } = useLingui();
   const { search } = useServices();
   const [query, setQuery] = useState('');
-  const displayedQuery = useDisplayedQuery(query.trim());
+  // The list follows in a render that the next keystroke can interrupt.
+  const displayedQuery = useDeferredValue(query.trim());
   const clearQuery = useCallback(() => setQuery(''), []);
   const [topic, setTopic] = useState<Topic | null>(null);
   return (
