@@ -1,26 +1,25 @@
-import { type ComponentType, lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 
-/** Like React.lazy, which caches a rejection for ever, but the next mount retries a failed load. */
+/**
+ * Renders nothing until the component has loaded. React.lazy would hold it back for 300 ms, and
+ * would cache a failed load for ever; here the next mount retries.
+ */
 export function createLazyComponent<Props extends object>(
   loadModule: () => Promise<{ default: ComponentType<Props> }>,
 ): ComponentType<Props> {
-  const createAttempt = (): ComponentType<Props> =>
-    lazy(async () => {
-      try {
-        return await loadModule();
-      } catch (error) {
-        currentAttempt = createAttempt();
-        throw error;
-      }
-    });
-  let currentAttempt = createAttempt();
+  return function LazyComponent(props: Props): ReactElement | null {
+    const [result, setResult] = useState<
+      { Component: ComponentType<Props> } | { error: unknown }
+    >();
+    useEffect(() => {
+      loadModule().then(
+        (module) => setResult({ Component: module.default }),
+        (error: unknown) => setResult({ error }),
+      );
+    }, []);
 
-  return function LazyComponent(props: Props): ReactElement {
-    const [Attempt] = useState(() => currentAttempt);
-    return (
-      <Suspense>
-        <Attempt {...props} />
-      </Suspense>
-    );
+    if (!result) return null;
+    if ('error' in result) throw result.error;
+    return <result.Component {...props} />;
   };
 }

@@ -1,4 +1,3 @@
-// arktype is slow to load, so this module is reached only through import().
 import { type } from 'arktype';
 
 import { type Backup, BACKUP_VERSION } from './backup';

@@ -1,4 +1,3 @@
-// arktype is slow to load, so only the lazily loaded editor imports this module.
 import { type } from 'arktype';
 
 import type { Moment } from '@/domain/practice/day-schedule';

@@ -13,7 +13,7 @@ interface ReminderEditorProps {
   readonly onClose: () => void;
 }
 
-export default function ReminderEditor({ reminder, onClose }: ReminderEditorProps): ReactElement {
+export function ReminderEditor({ reminder, onClose }: ReminderEditorProps): ReactElement {
   const { t } = useLingui();
   const [isDirty, setIsDirty] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);

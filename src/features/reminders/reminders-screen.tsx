@@ -11,7 +11,6 @@ import { useServices } from '@/features/common/services-context';
 import { useObservable } from '@/features/common/use-observable';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
-import { createLazyComponent } from '@/ui/create-lazy-component';
 import { EmptyState } from '@/ui/empty-state';
 import { Page } from '@/ui/page';
 import { runAfterPaint } from '@/ui/run-after-paint';
@@ -20,15 +19,13 @@ import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
 
 import { DeliveryHints } from './delivery-hints';
 import { PermissionBanner } from './permission-banner';
+import { ReminderEditor } from './reminder-editor';
 import { ReminderRow } from './reminder-row';
 import { SuggestionButton } from './suggestion-button';
 
-// The editor brings arktype with it, which the first screen must not load.
-const ReminderEditor = createLazyComponent(() => import('./reminder-editor'));
-
 function preloadEditor(): void {
-  // A failed load is retried, and reported, when the editor opens.
-  void Promise.allSettled([import('./reminder-editor'), import('@/ui/sheet-panel')]);
+  // A failed load is retried, and reported, when the editor needs it.
+  void Promise.allSettled([import('@/ui/sheet-panel'), import('@/domain/validators')]);
 }
 
 export function RemindersScreen(): ReactElement {

@@ -8,7 +8,7 @@ import {
   type Reminder,
 } from '@/domain/reminders/reminder';
 import { createDraft, type ReminderDraft } from '@/domain/reminders/reminder-draft';
-import { type DraftField, validateDraft } from '@/domain/reminders/validate-draft';
+import type { DraftField, validateDraft } from '@/domain/reminders/validate-draft';
 import { useServices } from '@/features/common/services-context';
 import { useLocalization } from '@/features/common/use-localization';
 import { useObservable } from '@/features/common/use-observable';
@@ -39,7 +39,8 @@ export function useReminderForm(props: ReminderFormProps): ReminderFormState {
   const moment = useObservable(time.moment);
   const [initialDraft] = useState(() => createDraft(reminder, formatNumber));
   const [draft, setDraft] = useState(initialDraft);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  // Loaded by the first save. From then on, each edit is validated at once.
+  const [validator, setValidator] = useState<typeof validateDraft>();
   const [writeError, setWriteError] = useState<string>();
   const isWriting = useRef(false);
 
@@ -52,21 +53,32 @@ export function useReminderForm(props: ReminderFormProps): ReminderFormState {
     offsetMinutes: t`Enter a number of minutes from 0 to ${maxMinutes}.`,
     days: t`Choose at least one day.`,
   };
-  const validation = isSubmitted ? validateDraft(draft, moment) : null;
+  const validation = validator?.(draft, moment);
   const invalidFields = validation?.isValid === false ? validation.invalidFields : [];
+
+  const reportFailure = (error: unknown): void => {
+    isWriting.current = false;
+    if (error instanceof ReminderLimitError) {
+      setWriteError(t`You can have at most ${maxCount} reminders. Delete one to add another.`);
+    } else {
+      console.error(error);
+      setWriteError(t(SAVE_FAILURE_MESSAGE));
+    }
+  };
 
   const runWrite = (write: () => Promise<unknown>): void => {
     if (isWriting.current) return;
     isWriting.current = true;
-    write().then(onDone, (error: unknown) => {
-      isWriting.current = false;
-      if (error instanceof ReminderLimitError) {
-        setWriteError(t`You can have at most ${maxCount} reminders. Delete one to add another.`);
-      } else {
-        console.error(error);
-        setWriteError(t(SAVE_FAILURE_MESSAGE));
-      }
-    });
+    write().then(onDone, reportFailure);
+  };
+
+  const saveDraft = async (): Promise<void> => {
+    const validators = await import('@/domain/validators');
+    setValidator(() => validators.validateDraft);
+    const result = validators.validateDraft(draft, moment);
+    if (!result.isValid) return;
+    if (!reminder) runWrite(() => reminders.addReminder(result.input));
+    else runWrite(() => reminders.updateReminder(reminder.id, result.input));
   };
 
   return {
@@ -78,13 +90,7 @@ export function useReminderForm(props: ReminderFormProps): ReminderFormState {
       setDraft(nextDraft);
       onDirtyChange(JSON.stringify(nextDraft) !== JSON.stringify(initialDraft));
     },
-    saveReminder() {
-      setIsSubmitted(true);
-      const result = validateDraft(draft, moment);
-      if (!result.isValid) return;
-      if (!reminder) runWrite(() => reminders.addReminder(result.input));
-      else runWrite(() => reminders.updateReminder(reminder.id, result.input));
-    },
+    saveReminder: () => void saveDraft().catch(reportFailure),
     deleteReminder() {
       if (reminder) runWrite(() => reminders.deleteReminder(reminder.id));
     },

@@ -48,7 +48,7 @@ export class BackupService {
     const result = await this.ports.files.pickFile(MAX_BACKUP_BYTES);
     if (result.status === 'cancelled') return null;
     if (result.status === 'too-large') throw new BackupError({ kind: 'tooLarge' });
-    const { parseBackup } = await import('@/domain/backup/parse-backup');
+    const { parseBackup } = await import('@/domain/validators');
     const { createdOn, data } = parseBackup(result.bytes);
     const resolvedData = removeUnknownReferences(data, this.book);
     // A dry run, so that a passed limit is reported before the reader is asked.
