@@ -3,10 +3,10 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
   Platform,
-  type TextStyle,
+  StyleSheet,
 } from 'react-native';
 
-import { type TextLanguage, useTheme } from './theme';
+import { createStyles, type TextLanguage, useTheme } from './theme';
 import { TYPE_STYLES, type TextVariant } from './typography';
 
 export type Tone = 'ink' | 'muted' | 'accent' | 'danger' | 'onAccentFill';
@@ -28,7 +28,7 @@ function getTextAlign(
   align: TextAlignment,
   isTextRtl: boolean,
   isLayoutRtl: boolean,
-): TextStyle['textAlign'] {
+): 'left' | 'right' | 'center' {
   if (align === 'center') return 'center';
   const isRight = { start: isLayoutRtl, end: !isLayoutRtl, natural: isTextRtl }[align];
   // In an RTL layout, native Text swaps left and right. Browsers do not.
@@ -46,34 +46,47 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const theme = useTheme();
+  const toneStyles = useToneStyles();
   const parentLanguage = use(ParentLanguageContext);
   const textLanguage = language ?? parentLanguage ?? theme.language;
   const typeStyles = TYPE_STYLES[textLanguage];
 
   if (parentLanguage) {
-    const overrides = [
-      variant && typeStyles[variant],
-      tone && { color: theme.colors[tone] },
-      style,
-    ];
+    const overrides = [variant && typeStyles[variant], tone && toneStyles[tone], style];
     return <NativeText {...props} lang={language} style={overrides} />;
   }
 
-  const isTextRtl = textLanguage === 'ar';
-  const paragraphStyle: TextStyle = {
-    color: theme.colors[tone ?? 'ink'],
-    textAlign: getTextAlign(align, isTextRtl, theme.isRtl),
-    writingDirection: isTextRtl ? 'rtl' : 'ltr',
-  };
-  return (
-    <ParentLanguageContext value={textLanguage}>
-      <NativeText
-        maxFontSizeMultiplier={2}
-        {...props}
-        lang={textLanguage}
-        accessibilityLanguage={textLanguage}
-        style={[typeStyles[variant ?? 'body'], paragraphStyle, style]}
-      />
-    </ParentLanguageContext>
+  const paragraph = (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      lang={textLanguage}
+      accessibilityLanguage={textLanguage}
+      style={[
+        typeStyles[variant ?? 'body'],
+        toneStyles[tone ?? 'ink'],
+        styles[textLanguage],
+        styles[getTextAlign(align, textLanguage === 'ar', theme.isRtl)],
+        style,
+      ]}
+    />
   );
+  if (typeof props.children === 'string') return paragraph;
+  return <ParentLanguageContext value={textLanguage}>{paragraph}</ParentLanguageContext>;
 }
+
+const useToneStyles = createStyles((colors) => ({
+  ink: { color: colors.ink },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  danger: { color: colors.danger },
+  onAccentFill: { color: colors.onAccentFill },
+}));
+
+const styles = StyleSheet.create({
+  ar: { writingDirection: 'rtl' },
+  en: { writingDirection: 'ltr' },
+  left: { textAlign: 'left' },
+  right: { textAlign: 'right' },
+  center: { textAlign: 'center' },
+});
