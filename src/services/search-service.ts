@@ -22,17 +22,15 @@ export class SearchService {
   private engine: SearchEngine | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private sliceCount = 0;
-  private isFullIndexRequested = false;
+  private isIndexRequested = false;
 
   constructor(private readonly library: LibraryService) {
     this.snapshot = createObservable(this.createSnapshot(false));
   }
 
-  /** Indexes the book's titles, names and keywords. */
   start(): Unsubscribe {
-    this.scheduleSlice();
     const unsubscribe = this.library.customItems.subscribe(() => {
-      if (this.isFullIndexRequested) this.resumeIndexing();
+      if (this.isIndexRequested) this.resumeIndexing();
     });
     return () => {
       unsubscribe();
@@ -40,10 +38,10 @@ export class SearchService {
     };
   }
 
-  /** Adds the book's texts and the custom items, which most launches never search. */
-  requestFullIndex(): void {
-    if (this.isFullIndexRequested) return;
-    this.isFullIndexRequested = true;
+  /** Nothing is indexed until this is called, since most launches never search. */
+  requestIndex(): void {
+    if (this.isIndexRequested) return;
+    this.isIndexRequested = true;
     this.resumeIndexing();
   }
 
@@ -69,7 +67,7 @@ export class SearchService {
   private indexSlice(): void {
     const engine = this.getEngine();
     const deadline = performance.now() + SLICE_MS;
-    while (this.isFullIndexRequested ? engine.indexNext() : engine.indexNextLabel()) {
+    while (engine.indexNext()) {
       if (performance.now() < deadline) continue;
       this.sliceCount += 1;
       if (this.sliceCount % SLICES_PER_SNAPSHOT === 0) {
@@ -80,6 +78,6 @@ export class SearchService {
     }
     // Loads and compiles the query code ahead of the first keystroke.
     engine.search(WARM_UP_QUERY);
-    this.snapshot.set(this.createSnapshot(this.isFullIndexRequested));
+    this.snapshot.set(this.createSnapshot(true));
   }
 }

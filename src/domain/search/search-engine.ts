@@ -42,15 +42,10 @@ export class SearchEngine {
     this.pendingBodies = iterateBookBodies(book);
   }
 
-  /** Indexes one title, name or keyword of the book. Returns false when none was left. */
-  indexNextLabel(): boolean {
-    return this.indexNextBookPassage(this.pendingLabels);
-  }
-
   /** Indexes one label, or else one body, or else one custom item. Returns false when done. */
   indexNext(): boolean {
     return (
-      this.indexNextLabel() ||
+      this.indexNextBookPassage(this.pendingLabels) ||
       this.indexNextBookPassage(this.pendingBodies) ||
       this.indexNextCustomItem()
     );

@@ -31,6 +31,7 @@ export function DueSetButton({ setId }: { readonly setId: BookSetId }): ReactEle
   const completedCount = items.filter((item) => isItemComplete(item, counts)).length;
   const done = formatNumber(completedCount);
   const total = formatNumber(items.length);
+  const progressLabel = completedCount === 0 ? t`Due now` : t`${done} of ${total} done`;
   return (
     <Touchable
       onPress={() => navigateToRecitation(getChapterView(setId))}
@@ -43,7 +44,7 @@ export function DueSetButton({ setId }: { readonly setId: BookSetId }): ReactEle
           {i18n._(DAILY_SET_NAMES[setId])}
         </Text>
         <Text variant="caption" tone="onAccentFill">
-          {isComplete ? t`Completed` : t`Now · ${done} of ${total} done`}
+          {isComplete ? t`Completed` : progressLabel}
         </Text>
         {completedCount > 0 && !isComplete && (
           <View style={styles.progressBar}>

@@ -15,7 +15,7 @@ interface Search {
 export function useSearch(query: string): Search {
   const { search } = useServices();
   const { findResults, isComplete } = useObservable(search.snapshot);
-  useEffect(() => search.requestFullIndex(), [search]);
+  useEffect(() => search.requestIndex(), [search]);
   const results = useMemo(() => findResults(query), [findResults, query]);
   return { results, isComplete };
 }

@@ -1,20 +1,14 @@
 import { router } from 'expo-router';
-import {
-  memo,
-  type ReactElement,
-  type ReactNode,
-  startTransition,
-  useEffect,
-  useState,
-} from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import type { Chapter } from '@/domain/book/book';
 import { ChapterRow } from '@/features/common/chapter-row';
 import { useLocalization } from '@/features/common/use-localization';
-import { runAfterPaint } from '@/ui/run-after-paint';
+import { useIncrementalCount } from '@/ui/use-incremental-count';
 
 /** About one screenful. */
-const BATCH_SIZE = 12;
+const INITIAL_ROW_COUNT = 9;
+const BATCH_SIZE = 25;
 
 const ChapterLink = memo(function ChapterLink({
   chapter,
@@ -34,11 +28,7 @@ const ChapterLink = memo(function ChapterLink({
 
 /** Mounts one batch of rows per frame, so that neither the first paint nor a tap waits for all. */
 export function ChapterList({ chapters }: { readonly chapters: readonly Chapter[] }): ReactNode {
-  const [rowCount, setRowCount] = useState(BATCH_SIZE);
-  useEffect(() => {
-    if (rowCount >= chapters.length) return;
-    return runAfterPaint(() => startTransition(() => setRowCount(rowCount + BATCH_SIZE)));
-  }, [rowCount, chapters.length]);
+  const rowCount = useIncrementalCount(chapters.length, INITIAL_ROW_COUNT, BATCH_SIZE);
   return chapters
     .slice(0, rowCount)
     .map((chapter) => <ChapterLink key={chapter.id} chapter={chapter} />);

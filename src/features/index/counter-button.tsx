@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
+import { PrayerBeads } from '@/ui/prayer-beads-icon';
 
 /** In a narrower window, a visible label would wrap the screen's title. */
 const MIN_WIDTH_FOR_LABEL = 350;
@@ -14,7 +14,7 @@ export function CounterButton(): ReactElement {
   const { t } = useLingui();
   const { width, fontScale } = useWindowDimensions();
   const props = {
-    icon: CircleDotDashed,
+    icon: PrayerBeads,
     label: t({ message: 'Counter', context: 'free counter' }),
     onPress: () => router.navigate('/counter'),
   };

@@ -30,7 +30,7 @@ function SearchableIndex(): ReactElement {
           label={t`Search the book`}
           value={query}
           onChangeText={setQuery}
-          onFocus={() => search.requestFullIndex()}
+          onFocus={() => search.requestIndex()}
           testID="search-input"
         />
       </View>

@@ -16,37 +16,24 @@ interface TableOfContentsProps {
   readonly onTopicChange: (topic: Topic | null) => void;
 }
 
-function Chapters({ topic }: { readonly topic: Topic | null }): ReactElement {
+export const TableOfContents = memo(function TableOfContents({
+  topic,
+  onTopicChange,
+}: TableOfContentsProps): ReactElement {
   const { t } = useLingui();
   const { library, pinnedChapters } = useServices();
   const pinned = useObservable(pinnedChapters.chapters);
-  const { chapters } = library.book;
-  if (topic) {
-    return <ChapterList chapters={chapters.filter(({ topics }) => topics.includes(topic))} />;
-  }
+  const chapters = library.book.chapters.filter(({ topics }) => !topic || topics.includes(topic));
   return (
-    <>
+    <Page>
       <NowCard />
       {pinned.length > 0 && (
         <Section title={t`Pinned`}>
           <ChapterList chapters={pinned} />
         </Section>
       )}
-      <Section title={t`All chapters`}>
-        <ChapterList chapters={chapters} />
-      </Section>
-    </>
-  );
-}
-
-export const TableOfContents = memo(function TableOfContents({
-  topic,
-  onTopicChange,
-}: TableOfContentsProps): ReactElement {
-  return (
-    <Page>
       <TopicFilter topic={topic} onChange={onTopicChange} />
-      <Chapters topic={topic} />
+      <ChapterList key={topic} chapters={chapters} />
     </Page>
   );
 });

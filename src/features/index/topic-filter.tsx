@@ -59,6 +59,11 @@ export function TopicFilter({ topic, onChange }: TopicFilterProps): ReactElement
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
-  chips: { flexDirection: 'row', columnGap: SPACE.sm, paddingHorizontal: PAGE_MARGIN },
+  chips: {
+    flexDirection: 'row',
+    columnGap: SPACE.sm,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: SPACE.md,
+  },
   wrapped: { flexWrap: 'wrap' },
 });
