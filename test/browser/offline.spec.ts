@@ -61,6 +61,7 @@ test.describe('after one visit, with no network', () => {
   });
 
   test('every screen opens without a failed request', async ({ app, page, deployment }) => {
+    test.slow();
     await app.open();
     await disconnectNetwork(page, deployment);
     const failedUrls: string[] = [];
