@@ -29,11 +29,15 @@
         touch-action: manipulation;
       }
       /* Inset, so that no scroll view clips it. The inner line shows on a filled control. */
-      :focus-visible:where(:not(input, textarea, [tabindex='-1'])),
+      :focus-visible:where(:not(input, textarea, h1)),
       [type='range']:focus-visible {
         outline: 2px solid var(--accent);
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px var(--paper);
+      }
+      /* An inactive tab stays mounted behind the active one, where it would still take focus. */
+      [aria-hidden='true'] main {
+        visibility: hidden;
       }
       html,
       body,

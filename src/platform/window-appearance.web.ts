@@ -11,7 +11,8 @@ export function setWindowAppearance({
   backgroundColor,
 }: WindowAppearance): void {
   const root = document.documentElement;
-  document.title = title;
+  // A screen puts its own name before the app's.
+  if (!document.title.endsWith(title)) document.title = title;
   root.lang = language;
   root.dir = language === 'ar' ? 'rtl' : 'ltr';
   root.dataset.scheme = scheme;

@@ -6,7 +6,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -64,7 +64,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.paper },
+  bar: {
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.paper,
+    ...Platform.select({ web: { order: 1 } }),
+  },
   tabs: { ...COLUMN_STYLE, flexDirection: 'row' },
   tab: {
     flex: 1,

@@ -13,6 +13,7 @@ declare module 'react-native' {
   }
   interface TextProps {
     'aria-level'?: number;
+    tabIndex?: 0 | -1;
   }
   interface TextInputProps {
     dir?: 'ltr' | 'rtl' | 'auto';

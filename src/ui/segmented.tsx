@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from './text';
 import { createStyles, type TextLanguage } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from './tokens';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 export interface Option<Value> {
   readonly value: Value;
@@ -14,7 +14,7 @@ export interface Option<Value> {
   readonly illustration?: ReactNode;
 }
 
-interface SegmentedProps<Value> {
+interface SegmentedProps<Value> extends Pick<TouchableProps, 'selectsOnFocus'> {
   /** The group's accessible name. */
   readonly label: string;
   readonly options: readonly Option<Value>[];
@@ -27,6 +27,7 @@ export function Segmented<Value extends string>({
   options,
   value,
   onChange,
+  selectsOnFocus,
 }: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
   return (
@@ -39,6 +40,7 @@ export function Segmented<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            selectsOnFocus={selectsOnFocus}
             pressEffect="fade"
             style={[styles.option, isSelected && styles.selected]}
           >

@@ -1,6 +1,5 @@
-import type { KeyboardEvent, ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
-  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -8,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { getKeyboardProps } from './keyboard-props';
 import { createStyles } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -15,31 +15,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   readonly style?: StyleProp<ViewStyle>;
   /** `wash` tints the background; `fade` suits a control that has a fill of its own. */
   readonly pressEffect?: 'wash' | 'fade' | 'none';
+  /** Whether an arrow key selects the radio button or tab that it focuses. Defaults to true. */
+  readonly selectsOnFocus?: boolean;
   readonly children?: ReactNode;
   readonly ref?: Ref<View>;
 }
 
-export function Touchable({
-  role = 'button',
-  pressEffect = 'wash',
-  style,
-  onPress,
-  ...props
-}: TouchableProps): ReactElement {
+export function Touchable(props: TouchableProps): ReactElement {
+  const { role = 'button', pressEffect = 'wash', style, onPress, ...pressableProps } = props;
   const styles = useStyles();
-  // react-native-web maps the space key to a press for the button role only.
-  const needsSpaceKey = Platform.OS === 'web' && role !== 'button' && !props.disabled;
-  const handleKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    if (!event.repeat) onPress();
-  };
   return (
     <Pressable
-      {...props}
+      {...pressableProps}
+      {...getKeyboardProps(props)}
       role={role}
       onPress={() => onPress()}
-      onKeyDown={needsSpaceKey ? handleKeyDown : undefined}
       style={({ pressed }) => [
         style,
         pressed && styles[pressEffect],

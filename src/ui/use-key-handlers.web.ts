@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent } from 'react';
 import type { KeyHandlers } from './key-handlers';
 import { useTheme } from './theme';
 
-const ARROW_KEY_OWNERS = 'input, textarea, [aria-modal]';
-const SPACE_KEY_OWNERS = `${ARROW_KEY_OWNERS}, button, [role=radio], [role=switch], [role=checkbox]`;
+const ARROW_KEY_OWNERS = 'input, textarea, [aria-modal], [role=radio]';
+const SPACE_KEY_OWNERS = `${ARROW_KEY_OWNERS}, button, [role=switch], [role=checkbox]`;
 
 /** Handles keys on the focused screen, unless the focused control uses them itself. */
 export function useKeyHandlers({ onSpace, onForward, onBackward }: KeyHandlers): void {

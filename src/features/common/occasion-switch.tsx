@@ -8,10 +8,15 @@ import { COLUMN_STYLE, PAGE_MARGIN, SPACE } from '@/ui/tokens';
 import { OCCASION_NAMES } from './names';
 import { type OccasionSelection, selectOccasion } from './use-occasion';
 
+interface OccasionSwitchProps extends OccasionSelection {
+  readonly selectsOnFocus?: boolean;
+}
+
 export const OccasionSwitch = memo(function OccasionSwitch({
   occasions,
   occasion,
-}: OccasionSelection): ReactElement | null {
+  selectsOnFocus,
+}: OccasionSwitchProps): ReactElement | null {
   const { t, i18n } = useLingui();
   if (!occasion || occasions.length < 2) return null;
   const options = occasions.map((value) => ({ value, label: i18n._(OCCASION_NAMES[value]) }));
@@ -22,6 +27,7 @@ export const OccasionSwitch = memo(function OccasionSwitch({
         options={options}
         value={occasion}
         onChange={selectOccasion}
+        selectsOnFocus={selectsOnFocus}
       />
     </View>
   );

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { Platform, type ScrollView, StyleSheet } from 'react-native';
 
 import type { Item } from '@/domain/book/item';
 import { Page } from '@/ui/page';
@@ -23,19 +24,36 @@ interface RecitedItemProps {
 
 /** One item, large, on a page where a tap counts and a scroll does not. */
 export function RecitedItem({ item, onTap, header }: RecitedItemProps): ReactElement {
+  const { t } = useLingui();
   const { length } = item.textPlain;
   const fontSize = useScaledFontSize() + (length <= MAX_SHORT_TEXT_LENGTH ? 12 : 4);
   const align = length <= MAX_CENTERED_TEXT_LENGTH ? 'center' : 'natural';
   const accessibilityProps = useItemAccessibility(item, [], { onPress: onTap });
+  const pageRef = useRef<ScrollView>(null);
+  const shownItemId = useRef(item.id);
+
+  // Remounting would reset the offset too, but would drop keyboard and screen reader focus.
+  useLayoutEffect(() => {
+    if (shownItemId.current !== item.id) pageRef.current?.scrollTo({ y: 0, animated: false });
+    shownItemId.current = item.id;
+  }, [item.id]);
+
   return (
     <Page
+      ref={pageRef}
       style={styles.page}
       contentContainerStyle={styles.content}
       alwaysBounceVertical={false}
       persistentScrollbar
     >
       {header}
-      <TapArea {...accessibilityProps} onPress={onTap} style={styles.tapArea}>
+      <TapArea
+        {...accessibilityProps}
+        // On a phone, the name is the item's text.
+        aria-label={Platform.OS === 'web' ? t`Text to recite` : undefined}
+        onPress={onTap}
+        style={styles.tapArea}
+      >
         <ItemText
           item={item}
           align={align}

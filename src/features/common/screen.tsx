@@ -9,7 +9,9 @@ import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { COLUMN_STYLE, PAGE_MARGIN, SPACE } from '@/ui/tokens';
+import { useScreenFocus } from '@/ui/use-screen-focus';
 
+import { APP_NAME } from './names';
 import { navigateBack } from './navigation';
 
 interface ScreenProps {
@@ -26,6 +28,8 @@ export function Screen({ title, kind = 'pushed', actions, children }: ScreenProp
   const { t } = useLingui();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const appName = t(APP_NAME);
+  const screenRef = useScreenFocus(title === appName ? title : `${title} – ${appName}`);
   const isTab = kind === 'tab';
   const safeArea = {
     paddingTop: insets.top,
@@ -33,7 +37,7 @@ export function Screen({ title, kind = 'pushed', actions, children }: ScreenProp
     paddingHorizontal: Math.max(insets.left, insets.right),
   };
   return (
-    <View role="main" style={[styles.screen, safeArea]}>
+    <View ref={screenRef} role="main" style={[styles.screen, safeArea]}>
       <View style={styles.topBar}>
         {kind === 'pushed' && (
           <IconButton icon={ArrowLeft} isDirectional label={t`Back`} onPress={navigateBack} />
@@ -43,6 +47,7 @@ export function Screen({ title, kind = 'pushed', actions, children }: ScreenProp
           variant={isTab ? 'title' : 'heading'}
           role="heading"
           aria-level={1}
+          tabIndex={-1}
           maxFontSizeMultiplier={1.4}
           style={[styles.title, isTab && styles.tabTitle]}
         >

@@ -25,6 +25,7 @@ export function TargetForm({ label, initialTarget, onSave }: TargetFormProps): R
   const [input, setInput] = useState(formatNumber(initialTarget));
   const [error, setError] = useState<string>();
   const target = parseTarget(input);
+  const isCommonTarget = target !== null && COMMON_TARGETS.includes(target);
 
   const changeInput = (value: string): void => {
     setInput(value);
@@ -49,12 +50,14 @@ export function TargetForm({ label, initialTarget, onSave }: TargetFormProps): R
         onSubmitEditing={saveTarget}
       />
       <View role="radiogroup" aria-label={t`Common counts`} style={styles.chips}>
-        {COMMON_TARGETS.map((value) => (
+        {COMMON_TARGETS.map((value, index) => (
           <Chip
             key={value}
             role="radio"
             label={formatNumber(value)}
             isSelected={value === target}
+            // With no chip selected, the first is the group's Tab stop.
+            tabIndex={index === 0 && !isCommonTarget ? 0 : undefined}
             onPress={() => changeInput(formatNumber(value))}
             style={styles.chip}
           />

@@ -33,6 +33,7 @@ export function MethodSheet({ selectedMethod, onClose }: MethodSheetProps): Reac
             key={method}
             role="radio"
             aria-checked={method === selectedMethod}
+            selectsOnFocus={false}
             title={t(METHOD_NAMES[method])}
             accessory={method === selectedMethod && <Icon icon={Check} tone="accent" />}
             onPress={() => selectMethod(method)}

@@ -26,7 +26,8 @@ function ChapterRecitation({ chapter }: { readonly chapter: Chapter }): ReactEle
     <RecitationFrame
       title={setId ? i18n._(DAILY_SET_NAMES[setId]) : getChapterTitle(chapter)}
       recitation={recitation}
-      header={<OccasionSwitch occasions={occasions} occasion={occasion} />}
+      // A selection remounts the switch, which would end a move with the arrow keys.
+      header={<OccasionSwitch occasions={occasions} occasion={occasion} selectsOnFocus={false} />}
     />
   );
 }
