@@ -13,8 +13,11 @@ import { createStyles } from './theme';
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
-  /** `wash` tints the background; `fade` suits a control that has a fill of its own. */
-  readonly pressEffect?: 'wash' | 'fade' | 'none';
+  /**
+   * `wash` tints the background, `fade` suits a control that has a fill of its own, and `overlay`
+   * fades what lies under an empty control.
+   */
+  readonly pressEffect?: 'wash' | 'fade' | 'overlay' | 'none';
   /** Whether an arrow key selects the radio button or tab that it focuses. Defaults to true. */
   readonly selectsOnFocus?: boolean;
   readonly children?: ReactNode;
@@ -42,6 +45,7 @@ export function Touchable(props: TouchableProps): ReactElement {
 const useStyles = createStyles((colors) => ({
   wash: { backgroundColor: colors.wash },
   fade: { opacity: 0.8 },
+  overlay: { backgroundColor: colors.paper, opacity: 0.2 },
   none: {},
   disabled: { opacity: 0.4 },
 }));

@@ -39,7 +39,7 @@ test('counting past the target keeps a full ring and vibrates once', async ({ ap
 
   await tapCountPad(page, 5);
 
-  await expect(page.getByTestId('count-pad')).toHaveText('5Completed');
+  await expect(page.getByTestId('count-pad')).toHaveAccessibleDescription('5 Completed');
   await expect(page.getByTestId('ring-progress')).toHaveAttribute('stroke-dashoffset', '0');
   expect(await app.getVibrationPulses()).toEqual([1]);
 });

@@ -1,6 +1,5 @@
-import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactElement, useId } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Item } from '@/domain/book/item';
 import { Icon } from '@/ui/icon';
@@ -8,8 +7,8 @@ import { Ring } from '@/ui/ring';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
-import { useTapHandlers } from '@/ui/use-tap-handlers';
+
+import { CountControl } from './count-control';
 
 interface CountButtonProps {
   readonly item: Item;
@@ -20,17 +19,12 @@ interface CountButtonProps {
 }
 
 export function CountButton({ item, count, status, onPress }: CountButtonProps): ReactElement {
-  const { t } = useLingui();
   const styles = useStyles();
-  const statusId = useId();
-  const tapHandlers = useTapHandlers(onPress);
   const isComplete = count >= item.repeat;
   return (
-    <Touchable
-      aria-label={t`Count one`}
-      aria-describedby={statusId}
-      {...tapHandlers}
-      style={[styles.button, isComplete && styles.complete]}
+    <CountControl
+      onTap={onPress}
+      readoutStyle={[styles.button, isComplete && styles.complete]}
       testID={`count-${item.id}`}
     >
       {isComplete ? (
@@ -38,10 +32,10 @@ export function CountButton({ item, count, status, onPress }: CountButtonProps):
       ) : (
         <Ring progress={count / item.repeat} size={22} strokeWidth={3} />
       )}
-      <Text id={statusId} variant="label" tone="accent">
+      <Text variant="label" tone="accent">
         {status}
       </Text>
-    </Touchable>
+    </CountControl>
   );
 }
 

@@ -1,13 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactElement, useId } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Ring } from '@/ui/ring';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
-import { useTapHandlers } from '@/ui/use-tap-handlers';
 
+import { CountControl } from './count-control';
 import { useLocalization } from './use-localization';
 
 interface CountPadProps {
@@ -20,28 +19,20 @@ interface CountPadProps {
 export function CountPad({ count, target, ringSize, onTap }: CountPadProps): ReactElement {
   const { t } = useLingui();
   const { formatNumber } = useLocalization();
-  const countId = useId();
-  const captionId = useId();
-  const tapHandlers = useTapHandlers(onTap);
   const isComplete = count >= target;
   const formattedCount = formatNumber(count);
   const formattedTarget = formatNumber(target);
   const targetCaption = t`of ${formattedTarget}`;
   const fontSize = Math.round(ringSize * (formattedCount.length > 3 ? 0.22 : 0.3));
   return (
-    // The name never changes, so a screen reader stays quiet during counting.
-    <Touchable
-      aria-label={t`Count one`}
-      aria-describedby={`${countId} ${captionId}`}
+    <CountControl
+      onTap={onTap}
       accessibilityHint={`${formattedCount} ${targetCaption}`}
-      {...tapHandlers}
-      pressEffect="fade"
-      style={styles.pad}
-      testID="count-pad"
+      readoutStyle={styles.pad}
+      buttonTestID="count-pad"
     >
       <Ring progress={count / target} size={ringSize} strokeWidth={ringSize > 150 ? 6 : 4}>
         <Text
-          id={countId}
           variant="title"
           align="center"
           allowFontScaling={false}
@@ -51,7 +42,6 @@ export function CountPad({ count, target, ringSize, onTap }: CountPadProps): Rea
           {formattedCount}
         </Text>
         <Text
-          id={captionId}
           variant="caption"
           tone={isComplete ? 'accent' : 'muted'}
           align="center"
@@ -60,7 +50,7 @@ export function CountPad({ count, target, ringSize, onTap }: CountPadProps): Rea
           {isComplete ? t`Completed` : targetCaption}
         </Text>
       </Ring>
-    </Touchable>
+    </CountControl>
   );
 }
 
@@ -70,6 +60,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: SPACE.sm,
-    userSelect: 'none',
   },
 });

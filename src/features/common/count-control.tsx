@@ -1,0 +1,44 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactElement, type ReactNode, useId } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Touchable } from '@/ui/touchable';
+import { useTapHandlers } from '@/ui/use-tap-handlers';
+
+interface CountControlProps {
+  readonly onTap: () => void;
+  readonly accessibilityHint?: string;
+  readonly readoutStyle: StyleProp<ViewStyle>;
+  readonly testID?: string;
+  readonly buttonTestID?: string;
+  /** The readout. */
+  readonly children: ReactNode;
+}
+
+/**
+ * A count's readout, covered by a transparent button that adds one. They are siblings so that the
+ * button's name never changes: a screen reader stays quiet, and can read the count on its own.
+ */
+export function CountControl(props: CountControlProps): ReactElement {
+  const { t } = useLingui();
+  const readoutId = useId();
+  const tapHandlers = useTapHandlers(props.onTap);
+  return (
+    <View style={styles.control} testID={props.testID}>
+      <View accessible id={readoutId} style={props.readoutStyle}>
+        {props.children}
+      </View>
+      <Touchable
+        {...tapHandlers}
+        aria-label={t`Count one`}
+        aria-describedby={readoutId}
+        accessibilityHint={props.accessibilityHint}
+        pressEffect="overlay"
+        style={StyleSheet.absoluteFill}
+        testID={props.buttonTestID}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ control: { flexGrow: 1, userSelect: 'none' } });
