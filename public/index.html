@@ -35,6 +35,14 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px var(--paper);
       }
+      /* A screen's heading takes focus only so that a screen reader starts there. */
+      h1 {
+        outline: none;
+      }
+      /* As on a phone, a long word wraps instead of pushing its siblings off the screen. */
+      :where([lang]) {
+        min-width: 0;
+      }
       /* An inactive tab stays mounted behind the active one, where it would still take focus. */
       [aria-hidden='true'] main {
         visibility: hidden;

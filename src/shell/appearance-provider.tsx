@@ -1,7 +1,7 @@
 import { I18nProvider } from '@lingui/react';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import type { Device } from '@/domain/ports/device';
 import type { Settings } from '@/domain/settings/settings';
@@ -10,6 +10,9 @@ import { DirectionRoot } from '@/ui/direction-root';
 import { createTheme, ThemeContext } from '@/ui/theme';
 
 import { createI18n } from './create-i18n';
+
+// Window width divided by text scale, below which rows stack their parts.
+const MIN_SCALED_ROW_WIDTH = 260;
 
 interface AppearanceProviderProps extends Pick<Settings, 'language' | 'theme'> {
   readonly device: Device;
@@ -25,7 +28,12 @@ export function AppearanceProvider({
 }: AppearanceProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
-  const theme = useMemo(() => createTheme(scheme, language), [scheme, language]);
+  const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = width / fontScale < MIN_SCALED_ROW_WIDTH;
+  const theme = useMemo(
+    () => createTheme(scheme, language, hasLargeText),
+    [scheme, language, hasLargeText],
+  );
   const i18n = useMemo(() => createI18n(language), [language]);
   const backgroundColor = theme.colors.paper;
 

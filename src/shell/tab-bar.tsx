@@ -6,13 +6,14 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
-import { COLUMN_STYLE, SPACE } from '@/ui/tokens';
+import { COLUMN_STYLE, MIN_TARGET_SIZE, SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useIsShortLandscape } from '@/ui/use-is-short-landscape';
 
 import { ReadOnlyNotice } from './read-only-notice';
 
@@ -26,6 +27,8 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { i18n } = useLingui();
   const styles = useStyles();
+  const isShortLandscape = useIsShortLandscape();
+  const isTextScaled = useWindowDimensions().fontScale > 1;
   const selectedRoute = state.routes[state.index];
 
   const selectTab = (routeName: string): void => {
@@ -47,7 +50,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={isSelected}
               onPress={() => selectTab(routeName)}
-              style={styles.tab}
+              style={[
+                styles.tab,
+                !isTextScaled && styles.equalTab,
+                isShortLandscape && styles.inlineTab,
+              ]}
               testID={`tab-${routeName}`}
             >
               {isSelected && <View style={styles.indicator} />}
@@ -72,12 +79,15 @@ const useStyles = createStyles((colors) => ({
   },
   tabs: { ...COLUMN_STYLE, flexDirection: 'row' },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: SPACE.xs,
   },
+  // A scaled label may need more than an equal share of the width.
+  equalTab: { flexBasis: 0 },
+  inlineTab: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', gap: SPACE.sm, paddingTop: 0 },
   indicator: {
     position: 'absolute',
     top: -1,

@@ -6,7 +6,7 @@ import { Button } from './button';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { createStyles } from './theme';
-import { RADIUS, SPACE } from './tokens';
+import { PAGE_MARGIN, RADIUS, SPACE } from './tokens';
 import type { CloseModal } from './use-modal-dismissal';
 
 interface ConfirmProps {
@@ -36,16 +36,18 @@ export function Confirm({
   return (
     <Overlay label={title} onClose={onClose} closeRef={closeRef}>
       <View style={styles.frame}>
-        <ScrollView
-          style={styles.dialog}
-          contentContainerStyle={styles.content}
-          onAccessibilityEscape={onClose}
-        >
-          <Text variant="heading" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          {message !== undefined && <Text tone="muted">{message}</Text>}
-          {children}
+        <View style={styles.dialog} onAccessibilityEscape={onClose}>
+          <ScrollView
+            contentContainerStyle={styles.content}
+            alwaysBounceVertical={false}
+            persistentScrollbar
+          >
+            <Text variant="heading" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {message !== undefined && <Text tone="muted">{message}</Text>}
+            {children}
+          </ScrollView>
           <View style={styles.buttons}>
             <Button variant="secondary" label={t`Cancel`} onPress={onClose} style={styles.button} />
             <Button
@@ -56,7 +58,7 @@ export function Confirm({
               testID="confirm-yes"
             />
           </View>
-        </ScrollView>
+        </View>
       </View>
     </Overlay>
   );
@@ -67,18 +69,17 @@ const useStyles = createStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACE.xl,
+    padding: SPACE.lg,
     pointerEvents: 'box-none',
   },
   dialog: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: 400,
     maxHeight: '90%',
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACE.sm, padding: SPACE.xl },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md, marginTop: SPACE.lg },
+  content: { gap: SPACE.sm, padding: PAGE_MARGIN, paddingBottom: SPACE.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md, padding: PAGE_MARGIN },
   button: { flexGrow: 1, flexShrink: 1, minWidth: 100 },
 }));

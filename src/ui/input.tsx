@@ -56,9 +56,9 @@ export function Input({
     >
       {leading}
       <Component
+        maxFontSizeMultiplier={2}
         {...props}
         aria-label={label}
-        maxFontSizeMultiplier={2}
         keyboardAppearance={theme.scheme}
         placeholderTextColor={theme.colors.muted}
         onFocus={(event) => {

@@ -15,6 +15,7 @@ import { Modal, Platform } from 'react-native';
 import { Backdrop } from './backdrop';
 import { DirectionRoot } from './direction-root';
 import { useTheme } from './theme';
+import { useCloseOnBack } from './use-close-on-back';
 import { type CloseModal, useModalDismissal } from './use-modal-dismissal';
 
 /** The ref through which an Overlay closes the one nested in it. Null outside any Overlay. */
@@ -38,6 +39,7 @@ export function Overlay({ label, onClose, closeRef, children }: OverlayProps): R
   const nestedCloseRef = useRef<CloseModal>(null);
   useImperativeHandle(closeRef, () => closeModal);
   useImperativeHandle(parentRef, () => closeModal);
+  useCloseOnBack();
 
   // A link, a notification or the browser's Back button can leave the screen underneath.
   useEffect(() => {

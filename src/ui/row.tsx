@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
+import { useTheme } from './theme';
 import { PAGE_MARGIN, SPACE } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -26,9 +27,10 @@ export function Row({
   style,
   ...props
 }: RowProps): ReactElement {
+  const { hasLargeText } = useTheme();
   return (
     <Touchable {...props} style={[styles.row, style]}>
-      {icon && <Icon icon={icon} />}
+      {icon && !hasLargeText && <Icon icon={icon} />}
       <View style={styles.texts}>
         <Text>{title}</Text>
         {description !== undefined && (
@@ -51,5 +53,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     paddingVertical: SPACE.sm,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

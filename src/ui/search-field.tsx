@@ -33,6 +33,8 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       {...props}
       ref={inputRef}
       role="searchbox"
+      // A placeholder cannot wrap.
+      maxFontSizeMultiplier={1.4}
       enterKeyHint="search"
       autoCapitalize="none"
       autoComplete="off"

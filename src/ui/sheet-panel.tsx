@@ -48,7 +48,7 @@ export default function SheetPanel({
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose} closeRef={closeRef}>
-      <GestureHandlerRootView style={styles.column}>
+      <GestureHandlerRootView style={styles.column} onAccessibilityEscape={onClose}>
         {/* On Android, this root view ignores pointerEvents and covers the Overlay's backdrop. */}
         {Platform.OS === 'android' && <Backdrop onPress={onClose} />}
         <BottomSheet

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Row, type RowProps } from './row';
-import { createStyles } from './theme';
-import { MIN_TARGET_SIZE, RADIUS } from './tokens';
+import { createStyles, useTheme } from './theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACE } from './tokens';
 import { Touchable } from './touchable';
 
 interface SwitchState {
@@ -48,7 +48,9 @@ export function SwitchRow({
   value,
   onChange,
   ...props
-}: SwitchState & Omit<RowProps, 'onPress' | 'accessory'>): ReactElement {
+}: SwitchState & Omit<RowProps, 'onPress' | 'accessory' | 'style'>): ReactElement {
+  const styles = useStyles();
+  const { hasLargeText } = useTheme();
   return (
     <Row
       {...props}
@@ -56,12 +58,14 @@ export function SwitchRow({
       aria-checked={value}
       onPress={() => onChange(!value)}
       accessory={<SwitchTrack value={value} />}
+      style={hasLargeText && styles.wrappedRow}
     />
   );
 }
 
 const useStyles = createStyles((colors) => ({
   target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  wrappedRow: { flexWrap: 'wrap', rowGap: SPACE.xs },
   track: {
     width: 48,
     height: 28,

@@ -10,10 +10,16 @@ export interface Theme {
   readonly colors: Colors;
   readonly language: TextLanguage;
   readonly isRtl: boolean;
+  /** True when the system's text scale leaves a line room for only a word or two. */
+  readonly hasLargeText: boolean;
 }
 
-export function createTheme(scheme: Theme['scheme'], language: TextLanguage): Theme {
-  return { scheme, colors: PALETTES[scheme], language, isRtl: language === 'ar' };
+export function createTheme(
+  scheme: Theme['scheme'],
+  language: TextLanguage,
+  hasLargeText = false,
+): Theme {
+  return { scheme, colors: PALETTES[scheme], language, isRtl: language === 'ar', hasLargeText };
 }
 
 export const ThemeContext = createContext(createTheme('light', 'en'));

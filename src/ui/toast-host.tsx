@@ -7,7 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { AlertText } from './alert-text';
 import { Button } from './button';
 import { IconButton } from './icon-button';
-import { createStyles } from './theme';
+import { createStyles, useTheme } from './theme';
 import { hideToast, type ToastContent } from './toast';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from './tokens';
 import { useReducedMotion } from './use-reduced-motion';
@@ -15,6 +15,7 @@ import { useReducedMotion } from './use-reduced-motion';
 function ToastBody({ message, isError = false, isRaised, action }: ToastContent): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
   const handleAction = (): void => {
     hideToast();
     action?.onPress();
@@ -30,12 +31,14 @@ function ToastBody({ message, isError = false, isRaised, action }: ToastContent)
         key={message}
         message={message}
         tone={isError ? 'danger' : 'ink'}
-        style={styles.message}
+        style={[styles.message, hasLargeText && action ? styles.fullLine : styles.besideButtons]}
       />
-      {action && <Button variant="plain" label={action.label} onPress={handleAction} />}
-      {(isError || action) && (
-        <IconButton icon={X} size={18} label={t`Dismiss`} onPress={hideToast} />
-      )}
+      <View style={styles.buttons}>
+        {action && <Button variant="plain" label={action.label} onPress={handleAction} />}
+        {(isError || action) && (
+          <IconButton icon={X} size={18} label={t`Dismiss`} onPress={hideToast} />
+        )}
+      </View>
     </View>
   );
 }
@@ -67,6 +70,9 @@ const useStyles = createStyles((colors) => ({
     maxWidth: 480,
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
     alignItems: 'center',
     borderRadius: RADIUS.control,
     borderWidth: 1,
@@ -76,5 +82,8 @@ const useStyles = createStyles((colors) => ({
   },
   raised: { marginBottom: MIN_TARGET_SIZE + SPACE.md },
   error: { borderColor: colors.danger },
-  message: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  message: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  besideButtons: { flex: 1 },
+  fullLine: { width: '100%' },
+  buttons: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -37,6 +37,7 @@ export const ToolButton = memo(function ToolButton({
 const styles = StyleSheet.create({
   button: {
     flex: 1,
+    alignSelf: 'stretch',
     minHeight: 56,
     alignItems: 'center',
     paddingTop: SPACE.sm,

@@ -18,7 +18,7 @@ export function AboutScreen(): ReactElement {
   return (
     <Screen title={t`About`}>
       {/* The page has no controls, so it takes focus itself to be scrolled by keyboard. */}
-      <Page tabIndex={0}>
+      <Page tabIndex={0} role="group" aria-label={t`About`}>
         <View style={styles.titlePage}>
           <Text variant="title" align="center">
             {t(APP_NAME)}

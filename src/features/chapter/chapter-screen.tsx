@@ -9,6 +9,7 @@ import { RedirectToIndex } from '@/features/common/redirect-to-index';
 import { useServices } from '@/features/common/services-context';
 import { useLocalization } from '@/features/common/use-localization';
 import { useOccasion } from '@/features/common/use-occasion';
+import { useIsShortLandscape } from '@/ui/use-is-short-landscape';
 
 import { CardList } from './card-list';
 import { PinButton } from './pin-button';
@@ -25,15 +26,22 @@ function ChapterContent({ chapter, targetItem }: ChapterContentProps): ReactElem
   const { occasion, occasions } = useOccasion(chapter.id, targetItem);
   const view = useMemo(() => ({ chapterId: chapter.id, occasion }), [chapter, occasion]);
   const recitation = useMemo(() => practice.getChapterRecitation(view), [practice, view]);
+  const isShortLandscape = useIsShortLandscape();
+  const actions = (
+    <>
+      {isShortLandscape && <ReciteBar view={view} recitation={recitation} isInline />}
+      <PinButton chapterId={chapter.id} />
+    </>
+  );
   return (
-    <ReadingScreen title={getChapterTitle(chapter)} actions={<PinButton chapterId={chapter.id} />}>
+    <ReadingScreen title={getChapterTitle(chapter)} actions={actions}>
       <OccasionSwitch occasions={occasions} occasion={occasion} />
       <CardList
         key={`${recitation.key}/${targetItem?.id}`}
         steps={recitation.steps}
         targetItem={targetItem}
       />
-      <ReciteBar view={view} recitation={recitation} />
+      {!isShortLandscape && <ReciteBar view={view} recitation={recitation} />}
     </ReadingScreen>
   );
 }

@@ -12,15 +12,26 @@ import { Button } from '@/ui/button';
 interface ReciteBarProps {
   readonly view: ChapterView;
   readonly recitation: Recitation;
+  /** Renders only the buttons, for the screen's top bar. */
+  readonly isInline?: boolean;
 }
 
-export function ReciteBar({ view, recitation }: ReciteBarProps): ReactElement | null {
+export function ReciteBar({
+  view,
+  recitation,
+  isInline = false,
+}: ReciteBarProps): ReactElement | null {
   const { t } = useLingui();
   if (!recitation.steps.some(({ item }) => isCountable(item))) return null;
-  return (
-    <BottomBar>
-      <Button label={t`Recite`} onPress={() => navigateToRecitation(view)} style={{ flex: 1 }} />
+  const buttons = (
+    <>
+      <Button
+        label={t`Recite`}
+        onPress={() => navigateToRecitation(view)}
+        style={!isInline && { flex: 1 }}
+      />
       <StartAgainButton recitation={recitation} />
-    </BottomBar>
+    </>
   );
+  return isInline ? buttons : <BottomBar>{buttons}</BottomBar>;
 }

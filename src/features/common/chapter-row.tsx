@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { Chapter } from '@/domain/book/book';
 import { Text } from '@/ui/text';
-import { createStyles } from '@/ui/theme';
+import { createStyles, useTheme } from '@/ui/theme';
 import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
 import { Touchable, type TouchableProps } from '@/ui/touchable';
 
@@ -23,6 +23,7 @@ interface ChapterRowProps extends TouchableProps {
 export function ChapterRow({ chapter, title, children, ...props }: ChapterRowProps): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
   const { formatNumber } = useLocalization();
   const itemCount = chapter?.itemIds.length ?? 0;
   const formattedCount = formatNumber(itemCount);
@@ -31,13 +32,14 @@ export function ChapterRow({ chapter, title, children, ...props }: ChapterRowPro
       <Text variant="label" tone="accent" style={styles.number}>
         {chapter && formatNumber(chapter.order)}
       </Text>
-      <Text style={styles.title}>{title}</Text>
+      {!hasLargeText && <Text style={styles.title}>{title}</Text>}
       {chapter && (
         <Text variant="caption" tone="muted" align="end" style={styles.itemCount}>
           {t`${plural(itemCount, { one: `${formattedCount} item`, other: `${formattedCount} items` })}`}
         </Text>
       )}
-      {children && <View style={styles.details}>{children}</View>}
+      {hasLargeText && <Text style={styles.fullLine}>{title}</Text>}
+      {children && <View style={hasLargeText ? styles.fullLine : styles.details}>{children}</View>}
     </Touchable>
   );
 }
@@ -47,6 +49,7 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'baseline',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     columnGap: SPACE.sm,
     paddingHorizontal: PAGE_MARGIN,
     paddingVertical: SPACE.md,
@@ -56,5 +59,6 @@ const useStyles = createStyles((colors) => ({
   number: { minWidth: NUMBER_WIDTH },
   title: { flex: 1 },
   itemCount: { minWidth: 56 },
+  fullLine: { width: '100%' },
   details: { width: '100%', paddingStart: NUMBER_WIDTH + SPACE.sm },
 }));

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles } from '@/ui/theme';
 import { COLUMN_STYLE, SPACE } from '@/ui/tokens';
+import { useIsShortLandscape } from '@/ui/use-is-short-landscape';
 
 import { useScreenAwake } from './use-screen-awake';
-
-const MAX_SIDE_BY_SIDE_HEIGHT = 500;
 
 interface CountingLayoutProps {
   /** Without it, the pad fills the screen. */
@@ -19,8 +18,7 @@ interface CountingLayoutProps {
 /** The text above the pad and its tools, or beside them on a phone held sideways. */
 export function CountingLayout({ text, pad, children }: CountingLayoutProps): ReactElement {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const isSideBySide = width > height && height < MAX_SIDE_BY_SIDE_HEIGHT;
+  const isSideBySide = useIsShortLandscape();
   const dividedPanelStyle = isSideBySide ? styles.sidePanel : styles.bottomPanel;
   useScreenAwake();
   return (

@@ -40,10 +40,10 @@ export function DueSetButton({ setId }: { readonly setId: BookSetId }): ReactEle
       testID="due-set"
     >
       <View style={styles.texts}>
-        <Text variant="heading" tone="onAccentFill">
+        <Text variant="heading" tone="onAccentFill" maxFontSizeMultiplier={1.5}>
           {i18n._(DAILY_SET_NAMES[setId])}
         </Text>
-        <Text variant="caption" tone="onAccentFill">
+        <Text variant="caption" tone="onAccentFill" maxFontSizeMultiplier={1.5}>
           {isComplete ? t`Completed` : progressLabel}
         </Text>
         {completedCount > 0 && !isComplete && (

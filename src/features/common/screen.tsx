@@ -48,7 +48,7 @@ export function Screen({ title, kind = 'pushed', actions, children }: ScreenProp
           role="heading"
           aria-level={1}
           tabIndex={-1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.2}
           style={[styles.title, isTab && styles.tabTitle]}
         >
           {title}

@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { type Topic, TOPICS } from '@/domain/book/book';
 import { Chip } from '@/ui/chip';
 import { MAX_COLUMN_WIDTH, PAGE_MARGIN, SPACE } from '@/ui/tokens';
+import { useIsShortLandscape } from '@/ui/use-is-short-landscape';
 
 const TOPIC_NAMES: Readonly<Record<Topic, MessageDescriptor>> = {
   daily: msg`Day and night`,
@@ -29,8 +30,9 @@ interface TopicFilterProps {
 
 export function TopicFilter({ topic, onChange }: TopicFilterProps): ReactElement {
   const { t } = useLingui();
+  const isShortLandscape = useIsShortLandscape();
   // A wide window usually has a mouse, which cannot scroll sideways.
-  const isWide = useWindowDimensions().width >= MAX_COLUMN_WIDTH;
+  const isWide = useWindowDimensions().width >= MAX_COLUMN_WIDTH && !isShortLandscape;
   const chips = (
     <View role="radiogroup" aria-label={t`Topics`} style={[styles.chips, isWide && styles.wrapped]}>
       {[null, ...TOPICS].map((option) => (

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useState } from 'react';
 
 import { useServices } from '@/features/common/services-context';
@@ -59,7 +59,7 @@ export const PickerList = memo(function PickerList({
   };
 
   const emptyState = (
-    <EmptyState icon={Search} title={t`No results`}>
+    <EmptyState icon={SearchX} title={t`No results`} message={t`Try another word.`}>
       <Button variant="secondary" label={t`Clear search`} onPress={() => onChangeQuery('')} />
     </EmptyState>
   );

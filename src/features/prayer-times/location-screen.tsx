@@ -70,5 +70,5 @@ export function LocationScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  control: { ...COLUMN_STYLE, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACE.sm },
+  control: { ...COLUMN_STYLE, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACE.sm },
 });

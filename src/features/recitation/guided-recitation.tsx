@@ -27,7 +27,7 @@ export function GuidedRecitation({ recitation, header }: GuidedRecitationProps):
   if (!item) return <RecitationEnd progress={progress} controls={controls} header={header} />;
   return (
     <>
-      <ProgressStrip progress={progress} index={controls.index} />
+      {progress.items.length > 1 && <ProgressStrip progress={progress} index={controls.index} />}
       <RecitationStep
         item={item}
         count={progress.counts.get(item.id) ?? 0}

@@ -9,7 +9,7 @@ import { CountPad } from '@/features/common/count-pad';
 import { CountingLayout } from '@/features/common/counting-layout';
 import { RecitedItem } from '@/features/common/recited-item';
 import { Button } from '@/ui/button';
-import { PAGE_MARGIN } from '@/ui/tokens';
+import { COLUMN_STYLE, PAGE_MARGIN } from '@/ui/tokens';
 import { ToolButton } from '@/ui/tool-button';
 
 import { BackwardTools } from './backward-tools';
@@ -58,5 +58,5 @@ export function RecitationStep({
 }
 
 const styles = StyleSheet.create({
-  guidancePad: { flexGrow: 1, justifyContent: 'center', padding: PAGE_MARGIN },
+  guidancePad: { ...COLUMN_STYLE, flexGrow: 1, justifyContent: 'center', padding: PAGE_MARGIN },
 });

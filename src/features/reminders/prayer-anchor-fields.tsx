@@ -8,6 +8,7 @@ import { FieldError } from '@/ui/field-error';
 import { Input } from '@/ui/input';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';
 
 import type { ReminderFormState } from './use-reminder-form';
@@ -16,10 +17,11 @@ export function PrayerAnchorFields({ form }: { readonly form: ReminderFormState 
   const { t } = useLingui();
   const { draft, updateDraft, getFieldError } = form;
   const error = getFieldError('offsetMinutes');
+  const cellStyle = useTheme().hasLargeText ? styles.fullLine : styles.cell;
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.cell}>
+        <View style={cellStyle}>
           <Input
             label={t`Minutes`}
             inputMode="numeric"
@@ -40,7 +42,7 @@ export function PrayerAnchorFields({ form }: { readonly form: ReminderFormState 
             }
           />
         </View>
-        <View style={styles.cell}>
+        <View style={cellStyle}>
           <Segmented
             label={t`Before or after the prayer`}
             options={[
@@ -66,5 +68,6 @@ export function PrayerAnchorFields({ form }: { readonly form: ReminderFormState 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   cell: { flexGrow: 1, flexBasis: 130, minWidth: 0 },
+  fullLine: { width: '100%' },
   unit: { paddingEnd: SPACE.md },
 });

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import PenLine from 'lucide-react-native/icons/pen-line';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 
@@ -15,9 +15,9 @@ export function PracticeSection(): ReactElement {
     <Section title={t`Daily practice`}>
       <Row icon={Sunrise} title={t`Prayer times`} onPress={() => router.push('/prayer-times')} />
       <Row icon={CalendarDays} title={t`Record`} onPress={() => router.push('/record')} />
-      <Row icon={ListOrdered} title={t`My daily set`} onPress={() => router.push('/my-set')} />
+      <Row icon={ListChecks} title={t`My daily set`} onPress={() => router.push('/my-set')} />
       <Row
-        icon={PenLine}
+        icon={NotebookPen}
         title={t`My supplications`}
         onPress={() => router.push('/my-supplications')}
       />

@@ -60,7 +60,7 @@ export function PictureComposer({ item }: { readonly item: Item }): ReactElement
 
   return (
     <>
-      <Page tabIndex={0} contentContainerStyle={styles.page}>
+      <Page tabIndex={0} role="group" aria-label={t`Preview`} contentContainerStyle={styles.page}>
         <PicturePreview layout={layout}>
           {/* The key forces onLayout, even if two font sizes give the same height. */}
           <PictureCard
