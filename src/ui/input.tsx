@@ -59,6 +59,7 @@ export function Input({
         maxFontSizeMultiplier={2}
         {...props}
         aria-label={label}
+        lang={inputLanguage}
         keyboardAppearance={theme.scheme}
         placeholderTextColor={theme.colors.muted}
         onFocus={(event) => {

@@ -17,6 +17,7 @@ declare module 'react-native' {
   }
   interface TextInputProps {
     dir?: 'ltr' | 'rtl' | 'auto';
+    lang?: string;
     'aria-invalid'?: boolean;
     'aria-describedby'?: string;
   }
