@@ -14,3 +14,5 @@ export const Timestamp = type('number.epoch').atLeast(0);
 export const Target = WholeNumber.atLeast(TARGET_RANGE.min).atMost(TARGET_RANGE.max);
 export const Day = type('string').narrow(isCalendarDay);
 export const NonBlankString = type('string.nonblank');
+// The editor strips control characters too. JSON spends six bytes on each, and NUL ends a C string.
+export const PrintableText = NonBlankString.narrow((text) => !/(?![\n\t])\p{Cc}/u.test(text));

@@ -12,7 +12,14 @@ import {
 import { MAX_ANCHOR_OFFSET_MINUTES, MAX_LABEL_LENGTH } from '@/domain/reminders/reminder';
 import { FONT_FAMILIES, FONT_SIZE_RANGE, THEMES } from '@/domain/settings/settings';
 
-import { Day, NonBlankString, Target, Timestamp, WholeNumber } from './field-schemas';
+import {
+  Day,
+  NonBlankString,
+  PrintableText,
+  Target,
+  Timestamp,
+  WholeNumber,
+} from './field-schemas';
 
 // Lower ids are reserved for the book's items.
 const MIN_CUSTOM_ITEM_ID = 100_000;
@@ -53,10 +60,10 @@ export const PrayerSettingsSchema = type({
 
 export const CustomItemSchema = type({
   id: Timestamp.atLeast(MIN_CUSTOM_ITEM_ID),
-  text: NonBlankString.atMostLength(CUSTOM_ITEM_MAX_LENGTHS.text),
+  text: PrintableText.atMostLength(CUSTOM_ITEM_MAX_LENGTHS.text),
   repeat: Target,
-  title: NonBlankString.atMostLength(CUSTOM_ITEM_MAX_LENGTHS.title).or('null'),
-  source: NonBlankString.atMostLength(CUSTOM_ITEM_MAX_LENGTHS.source).or('null'),
+  title: PrintableText.atMostLength(CUSTOM_ITEM_MAX_LENGTHS.title).or('null'),
+  source: PrintableText.atMostLength(CUSTOM_ITEM_MAX_LENGTHS.source).or('null'),
   updatedAt: Timestamp,
 });
 

@@ -213,6 +213,7 @@ test.each([
   ['customItems[0].id', 751],
   ['customItems[0].text', ' '],
   ['customItems[0].text', 'x'.repeat(5001)],
+  ['customItems[0].text', 'text\u0000'],
   ['customItems[0].repeat', 0],
   ['customItems[1]', SAMPLE_CUSTOM_ITEM],
   ['reminders[0].label', 'x'.repeat(41)],
