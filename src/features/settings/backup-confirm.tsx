@@ -43,12 +43,14 @@ export function BackupConfirm({ backup, onConfirm, onClose }: BackupConfirmProps
       onConfirm={onConfirm}
       onClose={onClose}
     >
-      {contents.map(({ label, count }) => (
-        <View key={label} accessible style={styles.row}>
-          <Text style={styles.label}>{label}</Text>
-          <Text variant="label">{formatNumber(count)}</Text>
-        </View>
-      ))}
+      <View>
+        {contents.map(({ label, count }) => (
+          <View key={label} accessible style={styles.row}>
+            <Text style={styles.label}>{label}</Text>
+            <Text variant="label">{formatNumber(count)}</Text>
+          </View>
+        ))}
+      </View>
       <Text variant="caption" tone="muted">
         {t`Its settings will be applied. Nothing on this device will be deleted.`}
       </Text>
@@ -61,7 +63,7 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    paddingBottom: SPACE.sm,
+    paddingVertical: SPACE.xs,
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },

@@ -72,7 +72,7 @@ export function BackupNotice({ outcome }: { readonly outcome: BackupOutcome }): 
   const hasFailed = outcome.kind !== 'restoring' && outcome.kind !== 'restored';
   const hasRestoreFailed = hasFailed && outcome.kind !== 'exportFailed';
   const message = hasRestoreFailed
-    ? `${t`Nothing was changed.`} ${outcomeMessage}`
+    ? `${outcomeMessage} ${t`Nothing was changed.`}`
     : outcomeMessage;
   useEffect(() => announceMessage(message), [message]);
   return <Notice isWarning={hasFailed} message={message} testID="backup-notice" />;
