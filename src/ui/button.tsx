@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { type Glyph, Icon } from './icon';
 import { Text, type Tone } from './text';
-import { createStyles } from './theme';
+import { createStyles, useTheme } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -29,13 +29,14 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
   return (
     <Touchable
       {...props}
       pressEffect={variant === 'primary' ? 'fade' : 'wash'}
       style={[styles.button, styles[variant], style]}
     >
-      {icon && <Icon icon={icon} tone={TONES[variant]} size={18} />}
+      {icon && !hasLargeText && <Icon icon={icon} tone={TONES[variant]} size={18} />}
       <Text variant="label" tone={TONES[variant]} align="center" style={styles.label}>
         {label}
       </Text>

@@ -7,6 +7,7 @@ import { Overlay } from './overlay';
 import { Text } from './text';
 import { createStyles } from './theme';
 import { PAGE_MARGIN, RADIUS, SPACE } from './tokens';
+import { useIsShortLandscape } from './use-is-short-landscape';
 import type { CloseModal } from './use-modal-dismissal';
 
 interface ConfirmProps {
@@ -32,11 +33,15 @@ export function Confirm({
 }: ConfirmProps): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
+  const isShortLandscape = useIsShortLandscape();
   const closeRef = useRef<CloseModal>(null);
   return (
     <Overlay label={title} onClose={onClose} closeRef={closeRef}>
       <View style={styles.frame}>
-        <View style={styles.dialog} onAccessibilityEscape={onClose}>
+        <View
+          style={[styles.dialog, isShortLandscape && styles.wideDialog]}
+          onAccessibilityEscape={onClose}
+        >
           <ScrollView
             contentContainerStyle={styles.content}
             alwaysBounceVertical={false}
@@ -79,6 +84,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  wideDialog: { maxWidth: 560 },
   content: { gap: SPACE.sm, padding: PAGE_MARGIN, paddingBottom: SPACE.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md, padding: PAGE_MARGIN },
   button: { flexGrow: 1, flexShrink: 1, minWidth: 100 },

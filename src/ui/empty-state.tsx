@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
-import { SPACE } from './tokens';
+import { PAGE_MARGIN, SPACE } from './tokens';
 
 interface EmptyStateProps {
   readonly icon: Glyph;
@@ -43,7 +43,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
     gap: SPACE.sm,
-    padding: SPACE.xxl,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: SPACE.xxl,
   },
   icon: { alignItems: 'center', marginBottom: SPACE.sm },
   actions: { gap: SPACE.md, marginTop: SPACE.lg },

@@ -75,7 +75,13 @@ export default function SheetPanel({
             contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.lg }}
           >
             <View style={styles.header}>
-              <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+              <Text
+                variant="heading"
+                role="heading"
+                aria-level={2}
+                maxFontSizeMultiplier={1.6}
+                style={styles.title}
+              >
                 {title}
               </Text>
               <IconButton icon={X} label={t`Close`} onPress={onClose} />

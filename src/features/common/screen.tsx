@@ -48,7 +48,7 @@ export function Screen({ title, kind = 'pushed', actions, children }: ScreenProp
           role="heading"
           aria-level={1}
           tabIndex={-1}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.15}
           style={[styles.title, isTab && styles.tabTitle]}
         >
           {title}
@@ -71,7 +71,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     padding: SPACE.xs,
   },
-  title: { flex: 1, paddingHorizontal: SPACE.xs },
+  title: { flex: 1, paddingStart: SPACE.xs },
   tabTitle: { paddingStart: PAGE_MARGIN - SPACE.xs },
   body: { flex: 1 },
 }));

@@ -42,7 +42,7 @@ export function UnfinishedItems({ items, counts, onSelect }: UnfinishedItemsProp
             testID={`unfinished-${item.id}`}
           >
             <View style={styles.passage}>
-              <Passage item={item} fontSize={19} numberOfLines={2} />
+              <Passage item={item} numberOfLines={2} />
             </View>
             <Text variant="label" tone="accent">{t`${remainingCount} left`}</Text>
           </Touchable>

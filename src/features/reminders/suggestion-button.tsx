@@ -12,7 +12,7 @@ import { useSelector } from '@/features/common/use-observable';
 import { useSaveFailureHandler } from '@/features/common/use-save-failure-handler';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
-import { createStyles } from '@/ui/theme';
+import { createStyles, useTheme } from '@/ui/theme';
 import { RADIUS, SPACE } from '@/ui/tokens';
 
 import { useReminderText } from './use-reminder-text';
@@ -23,6 +23,7 @@ const ICONS = { morning: Sunrise, evening: Sunset, sleep: Moon };
 export function SuggestionButton({ setId }: { readonly setId: SuggestedSetId }): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
   const { reminders, time } = useServices();
   const { formatTiming } = useReminderText();
   const handleSaveFailure = useSaveFailureHandler();
@@ -45,7 +46,7 @@ export function SuggestionButton({ setId }: { readonly setId: SuggestedSetId }):
       title={label}
       description={timing}
       aria-label={t`Remind me: ${label}, ${timing}`}
-      accessory={<Icon icon={Plus} tone="accent" size={20} />}
+      accessory={!hasLargeText && <Icon icon={Plus} tone="accent" size={20} />}
       disabled={isSaving}
       onPress={addSuggestion}
       style={styles.button}
