@@ -1,4 +1,3 @@
-import { getCalendars, getLocales } from 'expo-localization';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { Linking } from 'react-native';
 
@@ -7,6 +6,7 @@ import type { Device } from '@/domain/ports/device';
 
 import { subscribeToForeground } from './foreground';
 import { keepScreenAwake } from './keep-awake';
+import { getLanguageTags, uses24HourClock } from './system-locale';
 import { setWindowAppearance } from './window-appearance';
 
 export function createDevice(): Device {
@@ -15,12 +15,12 @@ export function createDevice(): Device {
   let wakeLockCount = 0;
   return {
     getLanguage() {
-      const supportedLanguages = getLocales().flatMap(({ languageCode }) =>
-        LANGUAGES.filter((language) => language === languageCode),
+      const supportedLanguages = getLanguageTags().flatMap((tag) =>
+        LANGUAGES.filter((language) => language === tag.split('-')[0]),
       );
       return supportedLanguages[0] ?? 'en';
     },
-    uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
+    uses24HourClock,
     subscribeToForeground,
     keepScreenAwake: () => keepScreenAwake(`screen-${++wakeLockCount}`),
     setWindowAppearance,
