@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { hideToast } from '@/ui/toast';
 
+import { DeferredAppearance } from './deferred-appearance';
 import { renderTabInBoundary } from './error-boundary';
 import { TabBar } from './tab-bar';
 
@@ -15,7 +16,9 @@ export function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false, tabBarPosition: TAB_BAR_POSITION }}
-      screenLayout={renderTabInBoundary}
+      screenLayout={(props) => (
+        <DeferredAppearance>{renderTabInBoundary(props)}</DeferredAppearance>
+      )}
       screenListeners={{ blur: hideToast }}
       tabBar={(props) => <TabBar {...props} />}
     />

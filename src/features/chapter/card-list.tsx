@@ -18,6 +18,8 @@ import { useIncrementalCount } from '@/ui/use-incremental-count';
 import { EntryDivider } from './entry-divider';
 
 const CARDS_PER_FRAME = 3;
+// A card with a text of this length fills most of a phone's screen by itself.
+const LONG_TEXT_LENGTH = 200;
 
 interface CardListProps {
   readonly steps: readonly Step[];
@@ -33,9 +35,10 @@ export function CardList({ steps, targetItem }: CardListProps): ReactElement {
     0,
     steps.findIndex(({ item }) => item === targetItem),
   );
+  const isFirstCardLong = (steps[targetIndex]?.item.textPlain.length ?? 0) >= LONG_TEXT_LENGTH;
   const renderedCount = useIncrementalCount(
     steps.length,
-    targetIndex + CARDS_PER_FRAME,
+    targetIndex + (isFirstCardLong ? 1 : CARDS_PER_FRAME),
     CARDS_PER_FRAME,
   );
   const [isPositioned, setIsPositioned] = useState(targetIndex === 0);

@@ -8,7 +8,7 @@ import { IconButton } from '@/ui/icon-button';
 import { PrayerBeads } from '@/ui/prayer-beads-icon';
 
 /** In a narrower window, a visible label would wrap the screen's title. */
-const MIN_WIDTH_FOR_LABEL = 350;
+const MIN_WIDTH_FOR_LABEL = 380;
 
 export function CounterButton(): ReactElement {
   const { t } = useLingui();

@@ -1,18 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Topic } from '@/domain/book/book';
 import { AdBanner } from '@/features/common/ad-banner';
 import { APP_NAME } from '@/features/common/names';
 import { Screen } from '@/features/common/screen';
 import { useServices } from '@/features/common/services-context';
+import { IconButton } from '@/ui/icon-button';
 import { SearchField } from '@/ui/search-field';
 import { COLUMN_STYLE, PAGE_MARGIN, SPACE } from '@/ui/tokens';
 
 import { CounterButton } from './counter-button';
-import { SearchResults } from './search-results';
-import { TableOfContents } from './table-of-contents';
+import { IndexLists } from './index-lists';
 
 // Holds the query below the Screen, so that a keystroke does not render the top bar again.
 function SearchableIndex(): ReactElement {
@@ -22,7 +23,6 @@ function SearchableIndex(): ReactElement {
   // The list follows in a render that the next keystroke can interrupt.
   const displayedQuery = useDeferredValue(query.trim());
   const clearQuery = useCallback(() => setQuery(''), []);
-  const [topic, setTopic] = useState<Topic | null>(null);
   return (
     <>
       <View style={styles.field}>
@@ -38,11 +38,7 @@ function SearchableIndex(): ReactElement {
         collapsable={false}
         style={[styles.list, displayedQuery !== query.trim() && styles.stale]}
       >
-        {displayedQuery === '' ? (
-          <TableOfContents topic={topic} onTopicChange={setTopic} />
-        ) : (
-          <SearchResults query={displayedQuery} onClear={clearQuery} />
-        )}
+        <IndexLists query={displayedQuery} onClear={clearQuery} />
       </View>
     </>
   );
@@ -50,8 +46,19 @@ function SearchableIndex(): ReactElement {
 
 export function IndexScreen(): ReactElement {
   const { t } = useLingui();
+  const actions = (
+    <>
+      <IconButton
+        icon={CalendarDays}
+        size={20}
+        label={t`Record`}
+        onPress={() => router.navigate('/record')}
+      />
+      <CounterButton />
+    </>
+  );
   return (
-    <Screen kind="tab" title={t(APP_NAME)} actions={<CounterButton />}>
+    <Screen kind="tab" title={t(APP_NAME)} actions={actions}>
       <SearchableIndex />
       <AdBanner />
     </Screen>

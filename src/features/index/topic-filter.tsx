@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { type Topic, TOPICS } from '@/domain/book/book';
 import { Chip } from '@/ui/chip';
+import { Incremental } from '@/ui/incremental';
 import { MAX_COLUMN_WIDTH, PAGE_MARGIN, SPACE } from '@/ui/tokens';
 import { useIsShortLandscape } from '@/ui/use-is-short-landscape';
 
@@ -35,15 +36,17 @@ export function TopicFilter({ topic, onChange }: TopicFilterProps): ReactElement
   const isWide = useWindowDimensions().width >= MAX_COLUMN_WIDTH && !isShortLandscape;
   const chips = (
     <View role="radiogroup" aria-label={t`Topics`} style={[styles.chips, isWide && styles.wrapped]}>
-      {[null, ...TOPICS].map((option) => (
-        <Chip
-          key={option ?? 'all'}
-          role="radio"
-          label={option ? t(TOPIC_NAMES[option]) : t`All`}
-          isSelected={option === topic}
-          onPress={() => onChange(option === topic ? null : option)}
-        />
-      ))}
+      <Incremental initialCount={isWide ? Infinity : 5} batchSize={TOPICS.length}>
+        {[null, ...TOPICS].map((option) => (
+          <Chip
+            key={option ?? 'all'}
+            role="radio"
+            label={option ? t(TOPIC_NAMES[option]) : t`All`}
+            isSelected={option === topic}
+            onPress={() => onChange(option === topic ? null : option)}
+          />
+        ))}
+      </Incremental>
     </View>
   );
   if (isWide) return chips;

@@ -13,6 +13,7 @@ import { useSelector } from '@/features/common/use-observable';
 import { useSaveFailureHandler } from '@/features/common/use-save-failure-handler';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Incremental } from '@/ui/incremental';
 import { Row } from '@/ui/row';
 import { useTheme } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';
@@ -59,11 +60,11 @@ export const CityList = memo(function CityList({
   }
   // Index keys let each keystroke update the rows in place instead of remounting them.
   return (
-    <>
+    <Incremental initialCount={10} batchSize={20}>
       {results.map((city, index) => (
         <CityRow key={index} city={city} />
       ))}
-    </>
+    </Incremental>
   );
 });
 

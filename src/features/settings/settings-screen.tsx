@@ -6,6 +6,7 @@ import type { ScrollView } from 'react-native';
 
 import { Screen } from '@/features/common/screen';
 import { useServices } from '@/features/common/services-context';
+import { Incremental } from '@/ui/incremental';
 import { Page } from '@/ui/page';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
@@ -26,16 +27,18 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen kind="tab" title={t`Settings`}>
       <Page ref={pageRef}>
-        <TextSection />
-        <CounterSection />
-        <ThemeSection />
-        <LanguageSection />
-        <PracticeSection />
-        <BackupSection />
-        {purchases && <PurchasesSection purchases={purchases} />}
-        <Section title={t`The app`}>
-          <Row icon={Info} title={t`About`} onPress={() => router.push('/about')} />
-        </Section>
+        <Incremental initialCount={2} batchSize={6}>
+          <TextSection />
+          <CounterSection />
+          <ThemeSection />
+          <LanguageSection />
+          <PracticeSection />
+          <BackupSection />
+          {purchases && <PurchasesSection purchases={purchases} />}
+          <Section title={t`The app`}>
+            <Row icon={Info} title={t`About`} onPress={() => router.push('/about')} />
+          </Section>
+        </Incremental>
       </Page>
     </Screen>
   );
