@@ -20,7 +20,10 @@ async function waitForRoute(page: Page, route: string) {
 }
 
 async function auditStop({ page, language }: TourDriver, stopName: string) {
-  for (const colorScheme of ['light', 'dark'] as const) {
+  // Starting in the previous stop's last scheme saves one render of the whole app.
+  const isDark = await page.evaluate(() => document.documentElement.dataset.scheme === 'dark');
+  const colorSchemes = isDark ? (['dark', 'light'] as const) : (['light', 'dark'] as const);
+  for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
     await page.waitForFunction(
       (scheme) => document.documentElement.dataset.scheme === scheme,
