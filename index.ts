@@ -1,12 +1,11 @@
 import '@expo/metro-runtime';
 
-import { registerRootComponent } from 'expo';
-
 import { createPorts } from '@/platform/create-ports';
 import { enableOfflineUse } from '@/platform/offline-use';
+import { registerApp } from '@/platform/register-app';
 import { createApp } from '@/shell/create-app';
 import { createStorage } from '@/storage/create-storage';
 
 const dependencies = { storage: createStorage(), ports: createPorts() };
 
-registerRootComponent(createApp(dependencies, require.context('./src/app'), enableOfflineUse));
+registerApp(() => createApp(dependencies, require.context('./src/app'), enableOfflineUse));

@@ -1,9 +1,8 @@
 import '@expo/metro-runtime';
 
-import { registerRootComponent } from 'expo';
-
 import { createPorts } from '@/platform/create-ports';
 import type { AppDependencies } from '@/services/launcher';
+import { registerApp } from '@/platform/register-app';
 import { createApp } from '@/shell/create-app';
 import { createStorage } from '@/storage/create-storage';
 
@@ -29,4 +28,4 @@ const dependencies: AppDependencies = {
   ports: { ...ports, billing, adSlot },
 };
 
-registerRootComponent(createApp(dependencies, require.context('../src/app')));
+registerApp(() => createApp(dependencies, require.context('../src/app')));
