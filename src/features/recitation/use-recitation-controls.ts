@@ -33,7 +33,7 @@ export function useRecitationControls(
   const reportTap = useTapReporter();
   const tapPause = useTimeout();
   const [index, setIndex] = useRecitationIndex(recitation, progress);
-  const [lastCompletedIndex, setLastCompletedIndex] = useState<number>();
+  const [lastTappedIndex, setLastTappedIndex] = useState<number>();
 
   const getCount = (stepIndex: number): number => {
     const step = steps[stepIndex];
@@ -42,8 +42,8 @@ export function useRecitationControls(
   const step = steps[index];
   const needsTaps =
     step !== undefined && isCountable(step.item) && !isItemComplete(step.item, progress.counts);
-  // The tap to take back may be the one that completed the item before.
-  const undoIndex = getCount(index) > 0 ? index : (lastCompletedIndex ?? index - 1);
+  // The tap to take back may belong to an item that has since been completed or skipped.
+  const undoIndex = getCount(index) > 0 ? index : (lastTappedIndex ?? index - 1);
 
   const showStep = (newIndex: number): void => {
     tapPause.cancel();
@@ -60,8 +60,8 @@ export function useRecitationControls(
   const handleTap = (): void => {
     if (!step || tapPause.isPending()) return;
     if (!needsTaps) return advanceAfterTap();
+    if (lastTappedIndex !== index) setLastTappedIndex(index);
     reportTap(counting.addTap(step, { steps, stopsAtTarget: true }), () => {
-      setLastCompletedIndex(index);
       tapPause.start(COMPLETION_PAUSE_MS, advanceAfterTap);
     });
   };
