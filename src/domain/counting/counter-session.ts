@@ -35,10 +35,6 @@ export function getSessionKey({ itemId, day, occasion }: CounterIdentity): strin
   return itemId === null ? 'free' : [itemId, day, occasion ?? 'day'].join('_');
 }
 
-export function isSessionComplete({ count, target }: CounterSession): boolean {
-  return count >= target;
-}
-
 /** The one rule behind a tap, a take-back, a reset and a change of target. */
 export function updateSession(
   session: CounterSession,

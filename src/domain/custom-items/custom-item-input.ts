@@ -1,4 +1,5 @@
 import { parseTarget } from '@/domain/counting/counter-session';
+import { hasVisibleCharacter } from '@/domain/text/visible-text';
 
 import type { CustomItem } from './custom-item';
 import { CUSTOM_ITEM_MAX_LENGTHS } from './limits';
@@ -22,13 +23,11 @@ export interface ParsedCustomItem {
 
 const LINE_BREAKS = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTERS = /(?![\n\t])\p{Cc}/gu;
-// Format characters include the direction marks that Arabic keyboards insert.
-const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
 
 /** Changes no letter or mark: Unicode normalization would reorder Arabic vowel marks. */
 function cleanText(input: string): string {
   const text = input.replace(LINE_BREAKS, '\n').replace(CONTROL_CHARACTERS, '').trim();
-  return VISIBLE_CHARACTER.test(text) ? text : '';
+  return hasVisibleCharacter(text) ? text : '';
 }
 
 function cleanLine(input: string): string {

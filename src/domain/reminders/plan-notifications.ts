@@ -1,4 +1,4 @@
-import type { Chapter } from '@/domain/book/book';
+import { type Chapter, getChapterTitle } from '@/domain/book/book';
 import type { Language } from '@/domain/language';
 import type { PrayerSettings } from '@/domain/prayer/prayer-settings';
 
@@ -100,5 +100,5 @@ function getBody(reminder: Reminder, { language, getChapter }: PlanContext): str
   if (reminder.opensPersonalSet) return NOTIFICATION_TEXT.personalSetBody[language];
   const chapter = getChapter(reminder.chapterId);
   if (!chapter) return NOTIFICATION_TEXT.unlinkedBody[language];
-  return language === 'ar' ? chapter.titleAr : chapter.titleEn;
+  return getChapterTitle(chapter, language);
 }

@@ -1,16 +1,14 @@
 import { type } from 'arktype';
 
 import type { Moment } from '@/domain/practice/day-schedule';
+import { hasVisibleCharacter } from '@/domain/text/visible-text';
 
 import { MAX_LABEL_LENGTH, type ReminderInput, splitMinuteOfDay } from './reminder';
 import { getAnchoredMinute, parseOffset, type ReminderDraft } from './reminder-draft';
 
-// Arabic keyboards and pasted text add invisible direction marks.
-const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
-
 const Fields = type({
   label: type('string.trim').narrow(
-    (label) => VISIBLE_CHARACTER.test(label) && Array.from(label).length <= MAX_LABEL_LENGTH,
+    (label) => hasVisibleCharacter(label) && Array.from(label).length <= MAX_LABEL_LENGTH,
   ),
   minuteOfDay: '0 <= number.integer < 1440',
   offsetMinutes: 'number.integer',

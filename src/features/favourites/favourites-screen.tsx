@@ -5,6 +5,7 @@ import { type ReactElement, useRef } from 'react';
 import { type FlatList, StyleSheet } from 'react-native';
 
 import type { Item } from '@/domain/book/item';
+import { isCountable } from '@/domain/practice/completion';
 import { Screen } from '@/features/common/screen';
 import { useServices } from '@/features/common/services-context';
 import { useObservable } from '@/features/common/use-observable';
@@ -35,7 +36,7 @@ export function FavouritesScreen(): ReactElement {
           />
         }
       />
-      {items.some(({ kind }) => kind === 'recitation') && (
+      {items.some(isCountable) && (
         <BottomBar>
           <Button
             label={t`Recite`}

@@ -1,5 +1,6 @@
 import type { Chapter } from '@/domain/book/book';
 import type { Item } from '@/domain/book/item';
+import { isCountable } from '@/domain/practice/completion';
 import type { SearchResult } from '@/domain/search/search-result';
 import type { LibraryService } from '@/services/library-service';
 
@@ -12,7 +13,7 @@ export type PickerRow = { readonly key: string } & (
 /** Omits guidance, which has nothing to recite. */
 export function listItemRows(keyPrefix: string, items: readonly Item[]): PickerRow[] {
   return items
-    .filter(({ kind }) => kind === 'recitation')
+    .filter(isCountable)
     .map((item) => ({ key: `${keyPrefix}-${item.id}`, kind: 'item', item }));
 }
 

@@ -2,8 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getMonthKey } from '@/domain/practice/practice-record';
-import { parseDay } from '@/domain/time/day-key';
 import { useDateFormatter } from '@/features/common/use-date-formatter';
 import { useLocalization } from '@/features/common/use-localization';
 import type { ValidatedBackup } from '@/services/backup/backup-service';
@@ -22,9 +20,9 @@ export function BackupConfirm({ backup, onConfirm, onClose }: BackupConfirmProps
   const { t } = useLingui();
   const styles = useStyles();
   const { formatNumber } = useLocalization();
-  const { formatMonth } = useDateFormatter();
+  const { formatDate } = useDateFormatter();
   const { createdOn, data, unknownCount } = backup;
-  const date = `${formatNumber(parseDay(createdOn).dayOfMonth)} ${formatMonth(getMonthKey(createdOn))}`;
+  const date = formatDate(createdOn);
   const contents = [
     { label: t`Favourites`, count: data.favourites.length },
     { label: t`My supplications`, count: data.customItems.length },
