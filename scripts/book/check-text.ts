@@ -17,13 +17,13 @@ const SUKUN_BEFORE_WASL = new RegExp(`\\S+${SUKUN}ا? ا\\S+`, 'g');
 export function checkText({ kind, text }: ItemContent): string[] {
   const isGuidance = kind === 'guidance';
   const arabic = expandTags(text, () => ' ').replace(SLOT, '$1');
-  const strayTexts =
+  const invalidTexts =
     arabic.match(isGuidance ? NOT_ALLOWED_IN_GUIDANCE : NOT_ALLOWED_IN_RECITATION) ?? [];
   const counts = isGuidance ? [] : (stripDiacritics(arabic).match(COUNT) ?? []);
   const unvocalisedWords = (arabic.match(WORD) ?? []).filter((word) => !isFullyVocalised(word));
   const unjoinedWordPairs = arabic.match(SUKUN_BEFORE_WASL) ?? [];
   return [
-    ...strayTexts.map((stray) => `text has characters that are not allowed: ${stray}`),
+    ...invalidTexts.map((match) => `text has characters that are not allowed: ${match}`),
     ...counts.map((count) => `text has a count, which belongs in repeat: ${count}`),
     ...unvocalisedWords.map((word) => `text has a word with a missing or misplaced mark: ${word}`),
     ...unjoinedWordPairs.map(

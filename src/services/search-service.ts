@@ -15,7 +15,7 @@ export interface SearchSnapshot {
   readonly findResults: (query: string) => readonly SearchResult[];
 }
 
-/** Builds the search index in time slices, and keeps it in step with the custom items. */
+/** Builds the search index in time slices, and keeps it in sync with the custom items. */
 export class SearchService {
   /** Replaced whenever a query's results may have changed. */
   readonly snapshot: WritableObservable<SearchSnapshot>;

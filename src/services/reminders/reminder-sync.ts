@@ -25,7 +25,7 @@ import { SINGLETON_KEY } from '@/storage/table';
 
 import { NotificationScheduler } from './notification-scheduler';
 
-/** Keeps the system's notifications in step with the stored reminders, whoever writes them. */
+/** Keeps the system's notifications in sync with the stored reminders, whoever writes them. */
 export class ReminderSync {
   /** Null until the first sync has finished. */
   readonly report = createObservable<DeliveryReport | null>(null);
