@@ -1,4 +1,4 @@
-import { getSessionKey } from '@/domain/counting/counter-session';
+import { type CounterSession, getSessionKey } from '@/domain/counting/counter-session';
 import { MAX_CUSTOM_ITEM_COUNT } from '@/domain/custom-items/limits';
 import { MAX_REMINDER_COUNT } from '@/domain/reminders/reminder';
 
@@ -6,6 +6,12 @@ import type { ReaderData } from './backup';
 import { BackupError } from './backup-error';
 import { mergeCustomItems } from './merge-custom-items';
 import { mergePersonalSet, mergePracticeDay, mergeReminders, mergeRows } from './merge-rows';
+
+function selectSession(local: CounterSession, backup: CounterSession): CounterSession {
+  // The free counter has no sittings, so the backup's count may be of a different remembrance.
+  const isFreeCounterInUse = local.itemId === null && local.count > 0;
+  return backup.count > local.count && !isFreeCounterInUse ? backup : local;
+}
 
 /** The result has every row key of `local`, and merging `backup` into it again changes nothing. */
 export function mergeReaderData(local: ReaderData, backup: ReaderData): ReaderData {
@@ -22,7 +28,7 @@ export function mergeReaderData(local: ReaderData, backup: ReaderData): ReaderDa
       local.counterSessions,
       backup.counterSessions,
       getSessionKey,
-      (localRow, backupRow) => (backupRow.count > localRow.count ? backupRow : localRow),
+      selectSession,
     ),
     recitationPositions: mergeRows(
       local.recitationPositions,

@@ -117,16 +117,20 @@ test('local prayer settings stay', () => {
   expect(mergeParts({ prayerSettings }, SAMPLE_READER_DATA).prayerSettings).toBe(prayerSettings);
 });
 
-test('the higher count brings its own target', () => {
-  const higherSession = { ...INITIAL_FREE_SESSION, count: 50, target: 100 };
+test.each([
+  { localCount: 0, expected: { count: 50, target: 100 } },
+  { localCount: 1, expected: { count: 1, target: 33 } },
+])(
+  'a free counter at $localCount is $expected.count after a restore',
+  ({ localCount, expected }) => {
+    const merged = mergeParts(
+      { counterSessions: [{ ...INITIAL_FREE_SESSION, count: localCount, updatedAt: 9 }] },
+      { counterSessions: [{ ...INITIAL_FREE_SESSION, count: 50, target: 100 }] },
+    );
 
-  const merged = mergeParts(
-    { counterSessions: [{ ...INITIAL_FREE_SESSION, count: 1, updatedAt: 9 }] },
-    { counterSessions: [higherSession] },
-  );
-
-  expect(merged.counterSessions).toEqual([higherSession]);
-});
+    expect(merged.counterSessions).toMatchObject([expected]);
+  },
+);
 
 test('the later recitation position wins from either side', () => {
   const earlier = { recitationKey: 'personal', itemId: 11, day: '2027-01-08', updatedAt: 1 };
