@@ -25,8 +25,8 @@ export class PassageIndex {
   private readonly stemGroups = new WordGroups(listStems);
   private readonly soundGroups = new WordGroups(listSoundKeys);
 
-  addPassage({ field, chapterId, itemId, text }: Passage): IndexedPassage {
-    const normalizedText = normalizeForSearch(removeVerseNumbers(text));
+  addPassage({ field, chapterId, itemId, text, searchKey }: Passage): IndexedPassage {
+    const normalizedText = searchKey ?? normalizeForSearch(removeVerseNumbers(text));
     const key = field === 'transliteration' ? getPhoneticKey(normalizedText) : normalizedText;
     const terms = [...new Set(key.split(' '))];
     const contentWordCount = listContentWords(terms).length;

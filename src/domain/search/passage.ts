@@ -11,6 +11,8 @@ export interface Passage {
   /** Null for a chapter's title or keyword. */
   readonly itemId: number | null;
   readonly text: string;
+  /** The normalized `text`, where the book's build has already computed it. */
+  readonly searchKey?: string;
 }
 
 /** Labels say what a chapter or an item is about; the other fields are its body. */
@@ -39,7 +41,7 @@ export function* iterateBookLabels({ chapters, items }: Book): Generator<Passage
 
 export function* iterateBookBodies({ items }: Book): Generator<Passage, void> {
   for (const item of items) {
-    yield createItemPassage(item, 'text', item.textPlain);
+    yield { ...createItemPassage(item, 'text', item.textPlain), searchKey: item.searchKey };
     yield createItemPassage(item, 'meaning', item.meaning);
     if (item.transliteration)
       yield createItemPassage(item, 'transliteration', item.transliteration);

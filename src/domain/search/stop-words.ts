@@ -12,7 +12,7 @@ const ENGLISH = `
   dhikr zikr zikar thikr adhkar azkar athkar adhkaar azkaar chapter number
   what which when while how who should do does can say saying said recite read need want please
   an the of for to in into on upon at by with from about and or if during that this it
-  im me my we our you your is am are be being was have has having get got feel feeling
+  im me my we our you your is am are be being was have has having get gets getting got feel feeling
   someone somebody something`;
 
 // Arabic and Urdu particles in Latin spelling.
