@@ -4,12 +4,13 @@ import { type ReactElement, useMemo } from 'react';
 
 import type { Chapter } from '@/domain/book/book';
 import { getBookSetId } from '@/domain/practice/daily-set';
+import { getCurrentPrayer } from '@/domain/practice/preselection';
 import { DAILY_SET_NAMES } from '@/features/common/names';
 import { OccasionSwitch } from '@/features/common/occasion-switch';
 import { RedirectToIndex } from '@/features/common/redirect-to-index';
 import { useServices } from '@/features/common/services-context';
 import { useLocalization } from '@/features/common/use-localization';
-import { useObservable } from '@/features/common/use-observable';
+import { useObservable, useSelector } from '@/features/common/use-observable';
 import { useOccasion } from '@/features/common/use-occasion';
 
 import { RecitationFrame } from './recitation-frame';
@@ -51,9 +52,11 @@ function PersonalRecitation(): ReactElement {
 }
 
 export function RecitationScreen(): ReactElement {
-  const { library } = useServices();
+  const { library, time } = useServices();
+  const currentPrayer = useSelector(time.moment, getCurrentPrayer);
   const { id } = useLocalSearchParams();
-  if (id === 'favourites') return <FavouritesRecitation />;
+  // The favourites have no occasion switch, so the key preselects their occasions again.
+  if (id === 'favourites') return <FavouritesRecitation key={currentPrayer} />;
   if (id === 'my-set') return <PersonalRecitation />;
   const chapter = library.getChapter(Number(id));
   return chapter ? <ChapterRecitation chapter={chapter} /> : <RedirectToIndex />;
