@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/ui/icon';
+import { memoizeControl } from '@/ui/memoize-control';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { COLUMN_STYLE, MIN_TARGET_SIZE, SPACE } from '@/ui/tokens';
@@ -24,11 +25,37 @@ const TABS = [
   { routeName: 'settings', icon: Settings, label: msg`Settings` },
 ];
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabProps {
+  readonly tab: (typeof TABS)[number];
+  readonly isSelected: boolean;
+  readonly onPress: () => void;
+}
+
+const Tab = memoizeControl(function Tab({ tab, isSelected, onPress }: TabProps): ReactElement {
   const { i18n } = useLingui();
   const styles = useStyles();
   const isShortLandscape = useIsShortLandscape();
   const isTextScaled = useWindowDimensions().fontScale > 1;
+  const tone = isSelected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, !isTextScaled && styles.equalTab, isShortLandscape && styles.inlineTab]}
+      testID={`tab-${tab.routeName}`}
+    >
+      {isSelected && <View style={styles.indicator} />}
+      <Icon icon={tab.icon} tone={tone} />
+      <Text variant="caption" tone={tone} align="center" maxFontSizeMultiplier={1.15}>
+        {i18n._(tab.label)}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
   const selectedRoute = state.routes[state.index];
 
   const selectTab = (routeName: string): void => {
@@ -41,30 +68,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <ReadOnlyNotice />
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ routeName, icon, label }) => {
-          const isSelected = routeName === selectedRoute?.name;
-          const tone = isSelected ? 'accent' : 'muted';
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => selectTab(routeName)}
-              style={[
-                styles.tab,
-                !isTextScaled && styles.equalTab,
-                isShortLandscape && styles.inlineTab,
-              ]}
-              testID={`tab-${routeName}`}
-            >
-              {isSelected && <View style={styles.indicator} />}
-              <Icon icon={icon} tone={tone} />
-              <Text variant="caption" tone={tone} align="center" maxFontSizeMultiplier={1.15}>
-                {i18n._(label)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.routeName}
+            tab={tab}
+            isSelected={tab.routeName === selectedRoute?.name}
+            onPress={() => selectTab(tab.routeName)}
+          />
+        ))}
       </View>
     </View>
   );

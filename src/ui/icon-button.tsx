@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconProps } from './icon';
+import { memoizeControl } from './memoize-control';
 import { MIN_TARGET_SIZE, RADIUS } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -9,7 +10,7 @@ interface IconButtonProps extends IconProps, Omit<TouchableProps, 'children'> {
   readonly label: string;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   label,
   icon,
   tone,
@@ -24,7 +25,7 @@ export function IconButton({
       <Icon icon={icon} tone={tone} size={size} isFilled={isFilled} isDirectional={isDirectional} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

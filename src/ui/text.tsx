@@ -60,7 +60,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      lang={textLanguage}
+      // The document has the interface's language, and react-native-web is slow to resolve `lang`.
+      lang={textLanguage === theme.language ? undefined : textLanguage}
       accessibilityLanguage={textLanguage}
       style={[
         typeStyles[variant ?? 'body'],

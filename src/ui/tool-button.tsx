@@ -1,7 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconProps } from './icon';
+import { memoizeControl } from './memoize-control';
 import { Text } from './text';
 import { RADIUS, SPACE } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
@@ -12,7 +13,7 @@ interface ToolButtonProps
 }
 
 /** An icon above its label. A row of them shares the width equally. */
-export const ToolButton = memo(function ToolButton({
+export const ToolButton = memoizeControl(function ToolButton({
   label,
   icon,
   isDirectional,

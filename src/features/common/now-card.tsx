@@ -7,13 +7,13 @@ import { PAGE_MARGIN, RADIUS, SPACE } from '@/ui/tokens';
 import { DailySetLinks } from './daily-set-links';
 import { DueSetButton } from './due-set-button';
 import { useServices } from './services-context';
-import { useSelector } from './use-observable';
+import { usePracticeState } from './use-practice-state';
 
 /** Offers the set that is due, with the other daily sets a tap away. */
 export const NowCard = memo(function NowCard(): ReactElement {
   const styles = useStyles();
   const { practice } = useServices();
-  const dueSetId = useSelector(practice.state, (state) => practice.findDueSet(state));
+  const dueSetId = practice.findDueSet(usePracticeState());
   return (
     <View style={styles.card} testID="now-card">
       <DueSetButton setId={dueSetId} />

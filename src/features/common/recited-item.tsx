@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'reac
 import { Platform, type ScrollView, StyleSheet } from 'react-native';
 
 import type { Item } from '@/domain/book/item';
+import { memoizeControl } from '@/ui/memoize-control';
 import { Page } from '@/ui/page';
 import { TapArea } from '@/ui/tap-area';
 import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
@@ -17,18 +18,22 @@ const MAX_CENTERED_TEXT_LENGTH = 450;
 
 interface RecitedItemProps {
   readonly item: Item;
-  readonly onTap: () => void;
+  readonly onPress: () => void;
   /** Scrolls with the text, but does not count when tapped. */
   readonly header?: ReactNode;
 }
 
 /** One item, large, on a page where a tap counts and a scroll does not. */
-export function RecitedItem({ item, onTap, header }: RecitedItemProps): ReactElement {
+export const RecitedItem = memoizeControl(function RecitedItem({
+  item,
+  onPress,
+  header,
+}: RecitedItemProps): ReactElement {
   const { t } = useLingui();
   const { length } = item.textPlain;
   const fontSize = useScaledFontSize() + (length <= MAX_SHORT_TEXT_LENGTH ? 12 : 4);
   const align = length <= MAX_CENTERED_TEXT_LENGTH ? 'center' : 'natural';
-  const accessibilityProps = useItemAccessibility(item, [], { onPress: onTap });
+  const accessibilityProps = useItemAccessibility(item, [], { onPress });
   const pageRef = useRef<ScrollView>(null);
   const shownItemId = useRef(item.id);
 
@@ -51,7 +56,7 @@ export function RecitedItem({ item, onTap, header }: RecitedItemProps): ReactEle
         {...accessibilityProps}
         // On a phone, the name is the item's text.
         aria-label={Platform.OS === 'web' ? t`Text to recite` : undefined}
-        onPress={onTap}
+        onPress={onPress}
         style={styles.tapArea}
       >
         <ItemText
@@ -64,7 +69,7 @@ export function RecitedItem({ item, onTap, header }: RecitedItemProps): ReactEle
       </TapArea>
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({
   page: { flex: 1 },

@@ -3,18 +3,13 @@ import { useMemo } from 'react';
 import { getProgress, type Progress, type Step } from '@/domain/practice/recitation';
 import { resolveSitting } from '@/domain/practice/sitting';
 
-import { useServices } from './services-context';
-import { useObservable, useSelector } from './use-observable';
+import { usePracticeState } from './use-practice-state';
 
 export function useProgress(steps: readonly Step[]): Progress {
-  const state = useObservable(useServices().practice.state);
+  const state = usePracticeState();
   return useMemo(() => getProgress(steps, state), [steps, state]);
 }
 
 export function useCount({ item, set }: Step): number {
-  const { practice } = useServices();
-  return useSelector(
-    practice.state,
-    (state) => resolveSitting(set, state).counts.get(item.id) ?? 0,
-  );
+  return resolveSitting(set, usePracticeState()).counts.get(item.id) ?? 0;
 }

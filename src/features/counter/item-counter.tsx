@@ -26,12 +26,15 @@ export function ItemCounter({ item }: { readonly item: Item }): ReactElement {
   useKeyHandlers({ onSpace: handleTap });
 
   const itemOccasions = item.occasions.length > 0 ? item.occasions : occasions;
-  const header = !item.isOncePerDay && (
-    <OccasionSwitch occasions={itemOccasions} occasion={occasion} />
+  const header = useMemo(
+    () =>
+      occasion &&
+      !item.isOncePerDay && <OccasionSwitch occasions={itemOccasions} occasion={occasion} />,
+    [item, itemOccasions, occasion],
   );
   return (
     <CountingLayout
-      text={<RecitedItem item={item} onTap={handleTap} header={header} />}
+      text={<RecitedItem item={item} onPress={handleTap} header={header} />}
       pad={
         <CountPad
           count={count}

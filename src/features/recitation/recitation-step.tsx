@@ -43,7 +43,7 @@ export function RecitationStep({
   );
   return (
     <CountingLayout
-      text={<RecitedItem item={item} onTap={controls.handleTap} header={header} />}
+      text={<RecitedItem item={item} onPress={controls.handleTap} header={header} />}
       pad={pad}
     >
       <BackwardTools controls={controls} />
