@@ -2,7 +2,6 @@ import { LinguiContext } from '@lingui/react';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, use, useDeferredValue } from 'react';
 
-import { DirectionRoot } from '@/ui/direction-root';
 import { ThemeContext, useTheme } from '@/ui/theme';
 
 /** Lets a change of theme or language reach a hidden screen after it has reached the visible one. */
@@ -14,9 +13,7 @@ export function DeferredAppearance({ children }: { readonly children: ReactNode 
   const deferredLingui = useDeferredValue(lingui);
   return (
     <LinguiContext value={isFocused ? lingui : deferredLingui}>
-      <ThemeContext value={isFocused ? theme : deferredTheme}>
-        <DirectionRoot>{children}</DirectionRoot>
-      </ThemeContext>
+      <ThemeContext value={isFocused ? theme : deferredTheme}>{children}</ThemeContext>
     </LinguiContext>
   );
 }
