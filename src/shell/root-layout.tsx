@@ -10,6 +10,7 @@ import { ToastHost } from '@/ui/toast-host';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
 
 import { renderScreenInBoundary } from './error-boundary';
+import { useInitialHistoryEntry } from './use-initial-history-entry';
 
 // Clears both the tab bar and a screen's bottom bar.
 const TOAST_OFFSET = 76;
@@ -21,6 +22,7 @@ export function RootLayout(): ReactElement {
   const { colors, scheme, isRtl } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useInitialHistoryEntry();
   useNotificationTaps();
   useSyncFailureToast();
   const navigationTheme = useMemo(

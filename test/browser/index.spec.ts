@@ -94,6 +94,16 @@ for (const query of ['', 'prayer']) {
   });
 }
 
+test('the browser’s own Back keeps the query', async ({ app, page }) => {
+  await page.getByTestId('search-input').fill('travel');
+  await page.getByTestId('chapter-96').click();
+  await expect(app.getButton('Recite')).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('searchbox')).toHaveValue('travel');
+});
+
 test('the free counter is one tap away', async ({ app, page }) => {
   await app.getButton('Counter').click();
   await expect(page.getByTestId('count-pad')).toBeVisible();
