@@ -60,6 +60,18 @@
       #root {
         display: flex;
       }
+      .tap-button {
+        position: absolute;
+        inset: 0;
+        width: 100%;
+        border: 0;
+        background: none;
+        cursor: pointer;
+      }
+      .tap-button:active {
+        background: var(--paper);
+        opacity: 0.2;
+      }
       #announcements {
         position: absolute;
         top: 0;

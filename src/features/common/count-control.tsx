@@ -2,8 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, type ReactNode, useId } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Touchable } from '@/ui/touchable';
-import { useTapHandlers } from '@/ui/use-tap-handlers';
+import { TapButton } from '@/ui/tap-button';
 
 interface CountControlProps {
   readonly onTap: () => void;
@@ -22,19 +21,16 @@ interface CountControlProps {
 export function CountControl(props: CountControlProps): ReactElement {
   const { t } = useLingui();
   const readoutId = useId();
-  const tapHandlers = useTapHandlers(props.onTap);
   return (
     <View style={styles.control} testID={props.testID}>
       <View accessible id={readoutId} style={props.readoutStyle}>
         {props.children}
       </View>
-      <Touchable
-        {...tapHandlers}
-        aria-label={t`Count one`}
-        aria-describedby={readoutId}
-        accessibilityHint={props.accessibilityHint}
-        pressEffect="overlay"
-        style={StyleSheet.absoluteFill}
+      <TapButton
+        label={t`Count one`}
+        descriptionId={readoutId}
+        hint={props.accessibilityHint}
+        onPress={props.onTap}
         testID={props.buttonTestID}
       />
     </View>
