@@ -45,6 +45,15 @@ test('scrolling a long text does not count', async ({ app, page, context }) => {
   await expect(page.getByTestId('count-value')).toHaveText('0');
 });
 
+test('an arrow shows until a long text is scrolled to its end', async ({ app, page }) => {
+  await app.open('/recite/28');
+  await expect(page.getByTestId('scroll-hint')).toBeVisible();
+
+  await app.getText('Bukhari 5017').scrollIntoViewIfNeeded();
+
+  await expect(page.getByTestId('scroll-hint')).toBeHidden();
+});
+
 test('stray taps do not complete the next item', async ({ app, page }) => {
   await app.open('/recite/17');
   await page.clock.pauseAt('2027-01-08T22:10:00Z');

@@ -31,7 +31,7 @@ const LINKS: readonly DailySetLink[] = [
   createLink('waking', msg`Waking`),
   createLink('morning', msg`Morning`),
   {
-    label: msg`After prayer`,
+    label: msg({ message: 'Prayers', context: 'the set said after each prayer' }),
     setIds: PRAYERS,
     open: () => navigateToRecitation({ chapterId: AFTER_PRAYER_CHAPTER_ID, occasion: null }),
   },

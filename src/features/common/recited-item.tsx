@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'reac
 import { Platform, type ScrollView, StyleSheet } from 'react-native';
 
 import type { Item } from '@/domain/book/item';
+import { HintedPage } from '@/ui/hinted-page';
 import { memoizeControl } from '@/ui/memoize-control';
-import { Page } from '@/ui/page';
 import { TapArea } from '@/ui/tap-area';
 import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
 
@@ -31,7 +31,7 @@ export const RecitedItem = memoizeControl(function RecitedItem({
 }: RecitedItemProps): ReactElement {
   const { t } = useLingui();
   const { length } = item.textPlain;
-  const fontSize = useScaledFontSize() + (length <= MAX_SHORT_TEXT_LENGTH ? 12 : 4);
+  const fontSize = useScaledFontSize() + (length <= MAX_SHORT_TEXT_LENGTH ? 12 : 2);
   const align = length <= MAX_CENTERED_TEXT_LENGTH ? 'center' : 'natural';
   const accessibilityProps = useItemAccessibility(item, [], { onPress });
   const pageRef = useRef<ScrollView>(null);
@@ -44,7 +44,7 @@ export const RecitedItem = memoizeControl(function RecitedItem({
   }, [item.id]);
 
   return (
-    <Page
+    <HintedPage
       ref={pageRef}
       style={styles.page}
       contentContainerStyle={styles.content}
@@ -67,7 +67,7 @@ export const RecitedItem = memoizeControl(function RecitedItem({
         />
         <ItemSource item={item} align={align} />
       </TapArea>
-    </Page>
+    </HintedPage>
   );
 });
 
