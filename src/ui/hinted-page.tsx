@@ -52,6 +52,5 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.round,
     backgroundColor: colors.accentFill,
-    pointerEvents: 'none',
   },
 }));
