@@ -78,6 +78,19 @@ test('taking back a completing tap returns to its item', async ({ app, page }) =
   await expect(page.getByTestId('count-value')).toHaveText('2');
 });
 
+test('taking back after a skip removes the latest tap', async ({ app, page }) => {
+  await app.open('/recite/27');
+  await tapCountPad(page, 1);
+  await expect(page.getByTestId('recite-position')).toHaveText('2 of 23');
+  await tapCountPad(page, 2);
+  await app.getButton('Skip').click();
+
+  await app.getButton('Take back one').click();
+
+  await expect(page.getByTestId('recite-position')).toHaveText('2 of 23');
+  await expect(page.getByTestId('count-value')).toHaveText('1');
+});
+
 test('a skipped item stays unfinished and is offered at the end', async ({ app, page }) => {
   await app.open('/recite/10');
   await app.getButton('Skip').click();

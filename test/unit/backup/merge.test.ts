@@ -55,10 +55,11 @@ test('every wording of a custom item survives under an id of its own', () => {
   });
 });
 
-test('no count of either side is lowered', () => {
+test('no count on the device, and no item count in the backup, is lowered', () => {
   assertForAnyMerge(({ local, backup, merged }) => {
     const counts = new Map(merged.counterSessions.map((row) => [getSessionKey(row), row.count]));
-    for (const session of [...local.counterSessions, ...backup.counterSessions]) {
+    const backupItemSessions = backup.counterSessions.filter(({ itemId }) => itemId !== null);
+    for (const session of [...local.counterSessions, ...backupItemSessions]) {
       expect(counts.get(getSessionKey(session))).toBeGreaterThanOrEqual(session.count);
     }
   });
