@@ -60,12 +60,13 @@ export async function listControlFaults(page: Page, language: Language) {
 }
 
 /** Lists wholly Arabic texts that a screen reader would read with another language's voice. */
+/** Ignores an announcement that expired between the query and the check. */
 export function listUnmarkedArabic(page: Page) {
   return page
     .getByText(/^[^a-z]*[ء-ي][^a-z]*$/i)
     .evaluateAll((elements) =>
       elements
-        .filter((element) => !element.matches(':lang(ar)'))
+        .filter((element) => element.isConnected && !element.matches(':lang(ar)'))
         .map(({ textContent }) => textContent),
     );
 }
