@@ -79,6 +79,7 @@ export default defineConfig(
     '**/dist/',
     '**/.expo/',
     'build/',
+    'test-results/',
     'android/',
     'ios/',
     'assets/generated/',
