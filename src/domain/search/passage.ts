@@ -24,8 +24,7 @@ function createItemPassage(item: BookItem, field: SearchField, text: string): Pa
   return { field, chapterId: item.chapterId, itemId: item.id, text };
 }
 
-/** Yields the titles first, so that a partial index already answers. */
-export function* iterateBookLabels({ chapters, items }: Book): Generator<Passage, void> {
+function* iterateBookLabels({ chapters, items }: Book): Generator<Passage, void> {
   for (const { id, titleAr, titleEn } of chapters) {
     for (const text of [titleAr, titleEn])
       yield { field: 'title', chapterId: id, itemId: null, text };
@@ -39,13 +38,19 @@ export function* iterateBookLabels({ chapters, items }: Book): Generator<Passage
   }
 }
 
-export function* iterateBookBodies({ items }: Book): Generator<Passage, void> {
+function* iterateBookBodies({ items }: Book): Generator<Passage, void> {
   for (const item of items) {
     yield { ...createItemPassage(item, 'text', item.textPlain), searchKey: item.searchKey };
     yield createItemPassage(item, 'meaning', item.meaning);
     if (item.transliteration)
       yield createItemPassage(item, 'transliteration', item.transliteration);
   }
+}
+
+/** Yields the titles first, so that a partial index already answers. */
+export function* iterateBookPassages(book: Book): Generator<Passage, void> {
+  yield* iterateBookLabels(book);
+  yield* iterateBookBodies(book);
 }
 
 export function listCustomPassages({ id, title, text }: CustomItem): Passage[] {

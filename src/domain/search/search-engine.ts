@@ -4,7 +4,7 @@ import type { CustomItem } from '@/domain/custom-items/custom-item';
 import { getChapterOccasions } from '@/domain/practice/daily-set';
 import { parseWholeNumber } from '@/domain/text/digits';
 
-import { iterateBookBodies, iterateBookLabels, listCustomPassages, type Passage } from './passage';
+import { iterateBookPassages, listCustomPassages, type Passage } from './passage';
 import { type IndexedPassage, PassageIndex } from './passage-index';
 import { parseQuery, type Query } from './query';
 import { findMatches } from './query-matches';
@@ -32,23 +32,17 @@ export class SearchEngine {
   // Separate indexes keep the reader's words out of the book's word frequencies and typo matching.
   private readonly bookIndex = new PassageIndex();
   private readonly customIndex = new PassageIndex();
-  private readonly pendingLabels: Iterator<Passage, void>;
-  private readonly pendingBodies: Iterator<Passage, void>;
+  private readonly pendingBookPassages: Iterator<Passage, void>;
   private readonly indexedCustomItems = new Map<number, IndexedCustomItem>();
   private pendingCustomItems: CustomItem[] = [];
 
   constructor(private readonly book: Book) {
-    this.pendingLabels = iterateBookLabels(book);
-    this.pendingBodies = iterateBookBodies(book);
+    this.pendingBookPassages = iterateBookPassages(book);
   }
 
-  /** Indexes one label, or else one body, or else one custom item. Returns false when done. */
+  /** Indexes one passage of the book, or else one custom item. Returns false when done. */
   indexNext(): boolean {
-    return (
-      this.indexNextBookPassage(this.pendingLabels) ||
-      this.indexNextBookPassage(this.pendingBodies) ||
-      this.indexNextCustomItem()
-    );
+    return this.indexNextBookPassage() || this.indexNextCustomItem();
   }
 
   /** Drops deleted and edited items at once, and queues new and edited ones for `indexNext`. */
@@ -78,8 +72,8 @@ export class SearchEngine {
     return [numbered, ...results.filter(({ chapterId }) => chapterId !== numbered.chapterId)];
   }
 
-  private indexNextBookPassage(passages: Iterator<Passage, void>): boolean {
-    const next = passages.next();
+  private indexNextBookPassage(): boolean {
+    const next = this.pendingBookPassages.next();
     if (!next.done) this.bookIndex.addPassage(next.value);
     return !next.done;
   }
