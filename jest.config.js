@@ -10,7 +10,6 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@formatjs',
   'arktype',
-  'lucide-react-native',
   'standard-navigation',
 ];
 // Already CommonJS, and a large share of the time that a cold Babel cache costs.

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import AppWindow from 'lucide-react-native/icons/app-window';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { DatabaseStatus } from '@/services/launcher';
@@ -23,7 +22,7 @@ export function DatabaseGate({ status, onRetry, children }: DatabaseGateProps): 
   if (status === 'locked') {
     return (
       <FailureScreen
-        icon={AppWindow}
+        icon="AppWindow"
         title={t`The app is open in another tab`}
         message={t`It runs in one tab at a time, so that no count is lost.`}
       >

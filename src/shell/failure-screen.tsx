@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +18,7 @@ export function FailureScreen(props: Partial<ComponentProps<typeof EmptyState>>)
         {i18n._(APP_NAME)}
       </Text>
       <Ornament />
-      <EmptyState icon={TriangleAlert} {...props} />
+      <EmptyState icon="TriangleAlert" {...props} />
     </Page>
   );
 }

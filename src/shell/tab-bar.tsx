@@ -1,10 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import Bell from 'lucide-react-native/icons/bell';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Settings from 'lucide-react-native/icons/settings';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
@@ -19,11 +15,11 @@ import { useIsShortLandscape } from '@/ui/use-is-short-landscape';
 import { ReadOnlyNotice } from './read-only-notice';
 
 const TABS = [
-  { routeName: 'index', icon: BookOpen, label: msg`Index` },
-  { routeName: 'favourites', icon: Star, label: msg`Favourites` },
-  { routeName: 'reminders', icon: Bell, label: msg`Reminders` },
-  { routeName: 'settings', icon: Settings, label: msg`Settings` },
-];
+  { routeName: 'index', icon: 'BookOpen', label: msg`Index` },
+  { routeName: 'favourites', icon: 'Star', label: msg`Favourites` },
+  { routeName: 'reminders', icon: 'Bell', label: msg`Reminders` },
+  { routeName: 'settings', icon: 'Settings', label: msg`Settings` },
+] as const;
 
 interface TabProps {
   readonly tab: (typeof TABS)[number];

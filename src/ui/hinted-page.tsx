@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ComponentProps, type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
@@ -36,7 +35,7 @@ export function HintedPage(props: ComponentProps<typeof Page>): ReactElement {
       />
       {hasMore && (
         <View style={styles.hint} testID="scroll-hint">
-          <Icon icon={ChevronDown} tone="onAccentFill" size={16} />
+          <Icon icon="ChevronDown" tone="onAccentFill" size={16} />
         </View>
       )}
     </View>

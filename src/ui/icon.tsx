@@ -1,13 +1,15 @@
-import type { LucideProps } from 'lucide-react-native';
-import { type ComponentType, memo, type ReactElement } from 'react';
+import glyphPaths from '@assets/generated/glyphs.json';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 
 import type { Tone } from './text';
 import { useTheme } from './theme';
 
-export type Glyph = ComponentType<LucideProps>;
+/** To add one, list it in scripts/glyphs/lucide-names.ts. */
+export type Glyph = keyof typeof glyphPaths;
 
 export interface IconProps {
-  /** Import it from `lucide-react-native/icons/<name>`: the package's root bundles every icon. */
   readonly icon: Glyph;
   readonly tone?: Tone;
   readonly size?: number;
@@ -16,11 +18,8 @@ export interface IconProps {
   readonly isDirectional?: boolean;
 }
 
-const MIRRORED_STYLE = { transform: [{ scaleX: -1 }], flexShrink: 0 };
-const UPRIGHT_STYLE = { flexShrink: 0 };
-
 export const Icon = memo(function Icon({
-  icon: GlyphComponent,
+  icon,
   tone = 'muted',
   size = 22,
   isFilled = false,
@@ -28,13 +27,26 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactElement {
   const { colors, isRtl } = useTheme();
   return (
-    <GlyphComponent
-      size={size}
-      color={colors[tone]}
-      fill={isFilled ? colors[tone] : 'none'}
-      strokeWidth={1.6}
-      style={isDirectional && isRtl ? MIRRORED_STYLE : UPRIGHT_STYLE}
+    <Svg
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      style={isDirectional && isRtl ? styles.mirrored : styles.upright}
       aria-hidden
-    />
+    >
+      <Path
+        d={glyphPaths[icon]}
+        fill={isFilled ? colors[tone] : 'none'}
+        stroke={colors[tone]}
+        strokeWidth={1.6}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
+});
+
+const styles = StyleSheet.create({
+  upright: { flexShrink: 0 },
+  mirrored: { flexShrink: 0, transform: [{ scaleX: -1 }] },
 });

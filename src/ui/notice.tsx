@@ -1,5 +1,3 @@
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -28,7 +26,7 @@ export function Notice({
     <View role="status" style={[styles.notice, isWarning && styles.warning]} testID={testID}>
       <View style={styles.line}>
         <Icon
-          icon={isWarning ? TriangleAlert : Info}
+          icon={isWarning ? 'TriangleAlert' : 'Info'}
           tone={isWarning ? 'danger' : 'accent'}
           size={20}
         />

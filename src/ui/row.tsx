@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +15,7 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   readonly accessory?: ReactNode;
 }
 
-const CHEVRON = <Icon icon={ChevronRight} size={18} isDirectional />;
+const CHEVRON = <Icon icon="ChevronRight" size={18} isDirectional />;
 
 /** A full-width list row, with the page margin as its own padding. */
 export function Row({

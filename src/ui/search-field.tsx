@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -16,7 +14,7 @@ interface SearchFieldProps extends Omit<InputProps, 'ref'> {
 
 const SEARCH_ICON = (
   <View style={{ paddingStart: SPACE.md }}>
-    <Icon icon={Search} size={20} />
+    <Icon icon="Search" size={20} />
   </View>
 );
 
@@ -42,7 +40,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       leading={SEARCH_ICON}
       trailing={
         props.value !== '' && (
-          <IconButton icon={X} size={18} label={t`Erase text`} onPress={eraseQuery} />
+          <IconButton icon="X" size={18} label={t`Erase text`} onPress={eraseQuery} />
         )
       }
     />

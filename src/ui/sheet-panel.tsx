@@ -1,6 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useLingui } from '@lingui/react/macro';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -84,7 +83,7 @@ export default function SheetPanel({
               >
                 {title}
               </Text>
-              <IconButton icon={X} label={t`Close`} onPress={onClose} />
+              <IconButton icon="X" label={t`Close`} onPress={onClose} />
             </View>
             <InputComponentContext value={SHEET_INPUT}>{children}</InputComponentContext>
           </BottomSheetScrollView>

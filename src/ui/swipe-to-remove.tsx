@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { Animated, type GestureResponderEvent, Platform, View } from 'react-native';
 
@@ -68,8 +67,8 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
     >
       {isSwiping && (
         <View style={styles.backdrop}>
-          <Icon icon={Trash} tone="danger" />
-          <Icon icon={Trash} tone="danger" />
+          <Icon icon="Trash" tone="danger" />
+          <Icon icon="Trash" tone="danger" />
         </View>
       )}
       <Animated.View style={[styles.row, { transform: [{ translateX }] }]}>

@@ -1,5 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -36,7 +35,7 @@ export function TimePicker(props: TimePickerProps): ReactElement {
   return (
     <Button
       variant="secondary"
-      icon={Clock}
+      icon="Clock"
       label={time}
       aria-label={label}
       aria-valuetext={time}

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -36,7 +35,7 @@ function ToastBody({ message, isError = false, isRaised, action }: ToastContent)
       <View style={styles.buttons}>
         {action && <Button variant="plain" label={action.label} onPress={handleAction} />}
         {(isError || action) && (
-          <IconButton icon={X} size={18} label={t`Dismiss`} onPress={hideToast} />
+          <IconButton icon="X" size={18} label={t`Dismiss`} onPress={hideToast} />
         )}
       </View>
     </View>

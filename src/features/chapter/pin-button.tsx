@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/features/common/services-context';
@@ -22,7 +21,7 @@ export function PinButton({ chapterId }: { readonly chapterId: number }): ReactE
   };
   return (
     <IconButton
-      icon={Pin}
+      icon="Pin"
       size={20}
       label={isPinned ? t`Unpin from the Index` : t`Pin to the Index`}
       tone={isPinned ? 'accent' : 'muted'}

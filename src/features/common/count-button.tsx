@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
 import type { Item } from '@/domain/book/item';
@@ -28,7 +27,7 @@ export function CountButton({ item, count, status, onPress }: CountButtonProps):
       testID={`count-${item.id}`}
     >
       {isComplete ? (
-        <Icon icon={Check} tone="accent" />
+        <Icon icon="Check" tone="accent" />
       ) : (
         <Ring progress={count / item.repeat} size={22} strokeWidth={3} />
       )}

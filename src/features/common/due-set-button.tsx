@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -56,7 +54,7 @@ export function DueSetButton({ setId }: { readonly setId: BookSetId }): ReactEle
         )}
       </View>
       <Icon
-        icon={isComplete ? CircleCheck : ArrowRight}
+        icon={isComplete ? 'CircleCheck' : 'ArrowRight'}
         tone="onAccentFill"
         isDirectional={!isComplete}
       />

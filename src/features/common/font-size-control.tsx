@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,14 +20,14 @@ export function FontSizeControl(): ReactElement {
   return (
     <View style={styles.row}>
       <IconButton
-        icon={Minus}
+        icon="Minus"
         label={t`Smaller text`}
         disabled={fontSize <= min}
         onPress={() => setFontSize(fontSize - step)}
       />
       <Slider {...FONT_SIZE_RANGE} label={t`Font size`} value={fontSize} onChange={setFontSize} />
       <IconButton
-        icon={Plus}
+        icon="Plus"
         label={t`Larger text`}
         disabled={fontSize >= max}
         onPress={() => setFontSize(fontSize + step)}

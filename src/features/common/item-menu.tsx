@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useRef, useState } from 'react';
 
 import { IconButton } from '@/ui/icon-button';
@@ -17,7 +16,7 @@ export function ItemMenu({ actions }: { readonly actions: readonly ItemAction[] 
   const runAction = (action: ItemAction): void => closeRef.current?.(action.run);
   return (
     <>
-      <IconButton icon={Ellipsis} size={20} label={t`More`} onPress={() => setIsOpen(true)} />
+      <IconButton icon="Ellipsis" size={20} label={t`More`} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={t`More`} onClose={() => setIsOpen(false)} closeRef={closeRef}>
           {actions.map((action) => (

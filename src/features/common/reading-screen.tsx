@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +20,7 @@ export function ReadingScreen({
     <>
       {actions}
       <IconButton
-        icon={ALargeSmall}
+        icon="ALargeSmall"
         label={t`Text size`}
         tone={isSliderVisible ? 'accent' : 'muted'}
         aria-expanded={isSliderVisible}

@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,9 +38,9 @@ export function Screen({ title, kind = 'pushed', actions, children }: ScreenProp
     <View ref={screenRef} role="main" style={[styles.screen, safeArea]}>
       <View style={styles.topBar}>
         {kind === 'pushed' && (
-          <IconButton icon={ArrowLeft} isDirectional label={t`Back`} onPress={navigateBack} />
+          <IconButton icon="ArrowLeft" isDirectional label={t`Back`} onPress={navigateBack} />
         )}
-        {kind === 'modal' && <IconButton icon={X} label={t`Close`} onPress={navigateBack} />}
+        {kind === 'modal' && <IconButton icon="X" label={t`Close`} onPress={navigateBack} />}
         <Text
           variant={isTab ? 'title' : 'heading'}
           role="heading"

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useState } from 'react';
 
 import type { Recitation } from '@/domain/practice/recitation';
@@ -22,7 +21,7 @@ export function StartAgainButton({ recitation, onRestart }: StartAgainButtonProp
   return (
     <>
       <IconButton
-        icon={RotateCcw}
+        icon="RotateCcw"
         size={20}
         label={t`Start again`}
         onPress={() => setIsConfirming(true)}

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { ToolButton } from '@/ui/tool-button';
@@ -16,7 +15,7 @@ export function UndoTapButton({ canUndo, onUndo }: UndoTapButtonProps): ReactEle
   const handleSaveFailure = useSaveFailureHandler();
   return (
     <ToolButton
-      icon={Undo2}
+      icon="Undo2"
       isDirectional
       label={t`Take back one`}
       disabled={!canUndo}

@@ -1,18 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
-import Image from 'lucide-react-native/icons/image';
-import Languages from 'lucide-react-native/icons/languages';
-import ListMinus from 'lucide-react-native/icons/list-minus';
-import ListPlus from 'lucide-react-native/icons/list-plus';
-import Share2 from 'lucide-react-native/icons/share-2';
-import Star from 'lucide-react-native/icons/star';
 
 import type { Item } from '@/domain/book/item';
 import { isCountable } from '@/domain/practice/completion';
 import type { Step } from '@/domain/practice/recitation';
 import type { Glyph } from '@/ui/icon';
-import { PrayerBeads } from '@/ui/prayer-beads-icon';
 import { showToast } from '@/ui/toast';
 
 import { useServices } from './services-context';
@@ -36,7 +28,7 @@ function useFavouriteAction(item: Item): ItemAction {
   return {
     name: 'star',
     label: isActive ? t`Remove from favourites` : t`Add to favourites`,
-    icon: Star,
+    icon: 'Star',
     isActive,
     run() {
       const write = isActive
@@ -55,7 +47,7 @@ function usePersonalSetAction(item: Item): ItemAction {
   return {
     name: 'personal-set',
     label: isInSet ? t`Remove from my daily set` : t`Add to my daily set`,
-    icon: isInSet ? ListMinus : ListPlus,
+    icon: isInSet ? 'ListMinus' : 'ListPlus',
     run() {
       const write = isInSet ? personalSet.removeItem(item.id) : personalSet.addItem(item);
       const message = isInSet ? t`Removed from your daily set` : t`Added to your daily set`;
@@ -75,22 +67,22 @@ export function useItemActions({ item, set }: Step): Record<'primary' | 'seconda
 
   const primary: ItemAction[] = [
     useFavouriteAction(item),
-    { name: 'share', label: t`Share`, icon: Share2, run: shareText },
-    { name: 'copy', label: t`Copy`, icon: Copy, run: copyText },
+    { name: 'share', label: t`Share`, icon: 'Share2', run: shareText },
+    { name: 'copy', label: t`Copy`, icon: 'Copy', run: copyText },
   ];
   const secondary: ItemAction[] = [
-    { name: 'share-picture', label: t`Share as a picture`, icon: Image, run: openPicture },
+    { name: 'share-picture', label: t`Share as a picture`, icon: 'Image', run: openPicture },
   ];
   if (item.meaning !== null) {
     secondary.push({
       name: 'share-meaning',
       label: t`Share with the meaning`,
-      icon: Languages,
+      icon: 'Languages',
       run: shareWithMeaning,
     });
   }
   if (isCountable(item)) {
-    primary.push({ name: 'counter', label: t`Count`, icon: PrayerBeads, run: openCounter });
+    primary.push({ name: 'counter', label: t`Count`, icon: 'PrayerBeads', run: openCounter });
     secondary.push(personalSetAction);
   }
   return { primary, secondary };

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useState } from 'react';
 
 import { useSaveFailureHandler } from '@/features/common/use-save-failure-handler';
@@ -12,7 +11,7 @@ export function ResetButton({ onReset }: { readonly onReset: () => Promise<void>
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <ToolButton icon={RotateCcw} label={t`Reset`} onPress={() => setIsConfirming(true)} />
+      <ToolButton icon="RotateCcw" label={t`Reset`} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <Confirm
           title={t`Reset the count to zero?`}

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Target from 'lucide-react-native/icons/target';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/features/common/services-context';
@@ -17,7 +16,7 @@ export function TargetButton({ target }: { readonly target: number }): ReactElem
   return (
     <>
       <ToolButton
-        icon={Target}
+        icon="Target"
         label={t`Target: ${formattedTarget}`}
         onPress={() => setIsEditing(true)}
         testID="edit-target"

@@ -1,7 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -16,12 +14,12 @@ export function CollectionLinks(): ReactElement {
   return (
     <View style={styles.links}>
       <Row
-        icon={ListChecks}
+        icon="ListChecks"
         title={i18n._(DAILY_SET_NAMES.personal)}
         onPress={() => router.navigate('/my-set')}
       />
       <Row
-        icon={NotebookPen}
+        icon="NotebookPen"
         title={t`My supplications`}
         onPress={() => router.navigate('/my-supplications')}
       />

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
 
 import type { Item } from '@/domain/book/item';
@@ -37,7 +36,7 @@ export const FavouriteRow = memo(function FavouriteRow({
     <SwipeToRemove onRemove={removeFavourite}>
       <ItemRow item={item} testID={`favourite-${item.id}`}>
         <IconButton
-          icon={Star}
+          icon="Star"
           tone="accent"
           isFilled
           label={t`Remove from favourites: ${itemName}`}

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, useScrollToTop } from 'expo-router';
-import Star from 'lucide-react-native/icons/star';
 import { type ReactElement, useRef } from 'react';
 import { type FlatList, StyleSheet } from 'react-native';
 
@@ -31,7 +30,7 @@ export function FavouritesScreen(): ReactElement {
         ListHeaderComponent={CollectionLinks}
         ListEmptyComponent={
           <EmptyState
-            icon={Star}
+            icon="Star"
             message={t`No favourites yet — tap the star on any supplication.`}
           />
         }

@@ -5,7 +5,6 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
-import { PrayerBeads } from '@/ui/prayer-beads-icon';
 
 /** In a narrower window, a visible label would wrap the screen's title. */
 const MIN_WIDTH_FOR_LABEL = 380;
@@ -14,10 +13,10 @@ export function CounterButton(): ReactElement {
   const { t } = useLingui();
   const { width, fontScale } = useWindowDimensions();
   const props = {
-    icon: PrayerBeads,
+    icon: 'PrayerBeads',
     label: t({ message: 'Counter', context: 'free counter' }),
     onPress: () => router.navigate('/counter'),
-  };
+  } as const;
   if (width / fontScale < MIN_WIDTH_FOR_LABEL) return <IconButton {...props} tone="accent" />;
   return <Button {...props} variant="plain" />;
 }

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,7 +48,7 @@ export function IndexScreen(): ReactElement {
   const actions = (
     <>
       <IconButton
-        icon={CalendarDays}
+        icon="CalendarDays"
         size={20}
         label={t`Record`}
         onPress={() => router.navigate('/record')}

@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement } from 'react';
 
 import { useSearch } from '@/features/common/use-search';
@@ -28,14 +26,14 @@ export const SearchResults = memo(function SearchResults({
     <Page>
       {isComplete ? (
         <EmptyState
-          icon={SearchX}
+          icon="SearchX"
           title={t`No results`}
           message={t`Try a situation, a feeling or a few words of the supplication.`}
         >
           <Button variant="secondary" label={t`Clear search`} onPress={onClear} />
         </EmptyState>
       ) : (
-        <EmptyState icon={Search} message={t`Searching…`} />
+        <EmptyState icon="Search" message={t`Searching…`} />
       )}
     </Page>
   );

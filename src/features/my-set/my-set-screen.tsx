@@ -1,7 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -38,7 +36,7 @@ export function MySetScreen(): ReactElement {
         renderItem={({ item }) => <SetRow item={item} onEditRepeat={setEditedItem} />}
         ListEmptyComponent={
           <EmptyState
-            icon={ListChecks}
+            icon="ListChecks"
             title={t`Gather what you say every day`}
             message={t`Choose from the book, your favourites and your own supplications. Then recite them in your own order, with your own counts.`}
           />
@@ -47,7 +45,7 @@ export function MySetScreen(): ReactElement {
       <BottomBar>
         <Button
           variant={isEmpty ? 'primary' : 'secondary'}
-          icon={Plus}
+          icon="Plus"
           label={t`Add items`}
           onPress={() => router.navigate('/my-set/add')}
           style={styles.button}

@@ -1,5 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 
 import type { Chapter } from '@/domain/book/book';
@@ -25,7 +23,7 @@ export function PickerChapterRow({
     <Row
       title={getChapterTitle(chapter)}
       aria-expanded={isExpanded}
-      accessory={<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />}
+      accessory={<Icon icon={isExpanded ? 'ChevronUp' : 'ChevronDown'} size={18} />}
       onPress={onPress}
       style={styles.row}
       testID={`picker-chapter-${chapter.id}`}

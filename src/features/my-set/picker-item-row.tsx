@@ -1,5 +1,3 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, type ReactElement } from 'react';
 
 import type { Item } from '@/domain/book/item';
@@ -34,7 +32,7 @@ export const PickerItemRow = memo(function PickerItemRow({
       style={[styles.row, isInSet && styles.selected]}
       testID={`picker-item-${item.id}`}
     >
-      <Icon icon={isInSet ? SquareCheck : Square} tone={isInSet ? 'accent' : 'muted'} />
+      <Icon icon={isInSet ? 'SquareCheck' : 'Square'} tone={isInSet ? 'accent' : 'muted'} />
       <ItemSummary item={item} />
     </Touchable>
   );

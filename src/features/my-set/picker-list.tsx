@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useState } from 'react';
 
 import { useServices } from '@/features/common/services-context';
@@ -59,7 +58,7 @@ export const PickerList = memo(function PickerList({
   };
 
   const emptyState = (
-    <EmptyState icon={SearchX} title={t`No results`} message={t`Try another word.`}>
+    <EmptyState icon="SearchX" title={t`No results`} message={t`Try another word.`}>
       <Button variant="secondary" label={t`Clear search`} onPress={() => onChangeQuery('')} />
     </EmptyState>
   );

@@ -1,7 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactElement } from 'react';
 import { type GestureResponderHandlers, Platform, View } from 'react-native';
 
@@ -43,7 +40,7 @@ export function ReorderRow({
   return (
     <View style={[styles.row, isDragged && styles.dragged]} testID={`reorder-item-${item.id}`}>
       <View {...handleProps} style={styles.handle} testID={`drag-handle-${item.id}`}>
-        <Icon icon={GripVertical} />
+        <Icon icon="GripVertical" />
       </View>
       <View style={styles.texts}>
         <Text language={detectLanguage(itemName, language)} numberOfLines={1} style={styles.name}>
@@ -54,14 +51,14 @@ export function ReorderRow({
         </Text>
       </View>
       <IconButton
-        icon={ArrowUp}
+        icon="ArrowUp"
         size={20}
         label={t`Move up: ${itemName}`}
         disabled={index === 0}
         onPress={() => onMove(index - 1)}
       />
       <IconButton
-        icon={ArrowDown}
+        icon="ArrowDown"
         size={20}
         label={t`Move down: ${itemName}`}
         disabled={isLast}

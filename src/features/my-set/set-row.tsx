@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -46,7 +45,7 @@ export const SetRow = memo(function SetRow({ item, onEditRepeat }: SetRowProps):
           </View>
         </Touchable>
         <IconButton
-          icon={CircleMinus}
+          icon="CircleMinus"
           size={20}
           label={t`Remove from my daily set: ${itemName}`}
           onPress={() => void removeItem()}

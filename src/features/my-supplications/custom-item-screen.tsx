@@ -1,7 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -60,7 +58,7 @@ export function CustomItemScreen(): ReactElement {
       <BottomBar>
         <Button
           variant="secondary"
-          icon={Pencil}
+          icon="Pencil"
           label={t`Edit`}
           disabled={isDeleting}
           onPress={() => router.navigate(`/my-supplications/edit?item=${itemId}`)}
@@ -68,7 +66,7 @@ export function CustomItemScreen(): ReactElement {
         />
         <Button
           variant="danger"
-          icon={Trash}
+          icon="Trash"
           label={t`Delete`}
           disabled={isDeleting}
           onPress={() => setIsConfirming(true)}

@@ -1,7 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -37,7 +35,7 @@ export function MySupplicationsScreen(): ReactElement {
         ListHeaderComponent={isFull ? LimitNotice : null}
         ListEmptyComponent={
           <EmptyState
-            icon={NotebookPen}
+            icon="NotebookPen"
             title={t`Keep your own supplications here`}
             message={t`Write or paste any text, then count, star and share it like the others. It stays on this device, apart from the book’s chapters.`}
           />
@@ -45,7 +43,7 @@ export function MySupplicationsScreen(): ReactElement {
       />
       <BottomBar>
         <Button
-          icon={Plus}
+          icon="Plus"
           label={t`Add a supplication`}
           disabled={isFull}
           onPress={() => router.navigate('/my-supplications/new')}

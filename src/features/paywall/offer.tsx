@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,7 +27,7 @@ export function Offer({ purchases }: { readonly purchases: PurchaseService }): R
   if (!firstProduct) {
     return (
       <Page>
-        <EmptyState icon={CloudOff}>
+        <EmptyState icon="CloudOff">
           <AlertText variant="heading" align="center" message={t(OUTCOME_MESSAGES.unavailable)} />
           <Button variant="secondary" label={t`Try again`} onPress={reloadProducts} />
         </EmptyState>

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
 import type { Purchase } from '@/domain/billing/entitlement';
@@ -38,7 +37,7 @@ export function OwnedPlan({ plan, expiresAt, links }: OwnedPlanProps): ReactElem
   return (
     <>
       <Page>
-        <EmptyState icon={CircleCheck}>
+        <EmptyState icon="CircleCheck">
           <AlertText variant="title" align="center" message={t(OUTCOME_MESSAGES.owned)} />
           <Text align="center">{t`Your plan: ${planName}`}</Text>
           {expiresAt !== null && <ExpiryDate expiresAt={expiresAt} />}

@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -36,7 +34,10 @@ export function PlanPicker({ products, value, onChange }: PlanPickerProps): Reac
             onPress={() => onChange(plan)}
             style={[styles.option, isSelected && styles.selected]}
           >
-            <Icon icon={isSelected ? CircleCheck : Circle} tone={isSelected ? 'accent' : 'muted'} />
+            <Icon
+              icon={isSelected ? 'CircleCheck' : 'Circle'}
+              tone={isSelected ? 'accent' : 'muted'}
+            />
             <View style={styles.texts}>
               <View style={styles.headline}>
                 <Text variant="heading">{t(PLAN_TEXTS[plan].name)}</Text>

@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import SearchX from 'lucide-react-native/icons/search-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -42,7 +40,7 @@ export const CityList = memo(function CityList({
   }
   if (cities === 'failed') {
     return (
-      <EmptyState icon={TriangleAlert} title={t`The city list could not be loaded`}>
+      <EmptyState icon="TriangleAlert" title={t`The city list could not be loaded`}>
         <Button label={t`Try again`} onPress={retryLoading} />
       </EmptyState>
     );
@@ -52,7 +50,7 @@ export const CityList = memo(function CityList({
   if (results.length === 0) {
     return (
       <EmptyState
-        icon={SearchX}
+        icon="SearchX"
         title={t`No city found`}
         message={t`Try another spelling, or the nearest larger city.`}
       />

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from 'expo-router';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactElement, useState } from 'react';
 
 import type { LocatorFailure } from '@/domain/ports/locator';
@@ -34,7 +33,7 @@ export function LocateButton({ variant, onSaved, onFailure }: LocateButtonProps)
   return (
     <Button
       variant={variant}
-      icon={LocateFixed}
+      icon="LocateFixed"
       label={isLocating ? t`Finding your location…` : t`Use my location`}
       aria-busy={isLocating}
       onPress={() => void locateDevice().catch(handleSaveFailure)}

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/ui/button';
@@ -13,7 +12,7 @@ export function LocationPrompt(): ReactElement {
   const { t } = useLingui();
   return (
     <EmptyState
-      icon={Sunrise}
+      icon="Sunrise"
       title={t`Where do you pray?`}
       message={t`With a place set, each remembrance is offered at its time, and reminders can follow the prayers.`}
     >

@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/features/common/services-context';
@@ -18,9 +16,9 @@ export function LocationSection(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Section title={t`Place`}>
-      <Row icon={MapPin} title={t`Change place`} onPress={openLocationScreen} />
+      <Row icon="MapPin" title={t`Change place`} onPress={openLocationScreen} />
       <Row
-        icon={MapPinOff}
+        icon="MapPinOff"
         title={t`Remove place`}
         accessory={null}
         onPress={() => setIsConfirming(true)}

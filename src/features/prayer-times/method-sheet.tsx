@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -35,7 +34,7 @@ export function MethodSheet({ selectedMethod, onClose }: MethodSheetProps): Reac
             aria-checked={method === selectedMethod}
             selectsOnFocus={false}
             title={t(METHOD_NAMES[method])}
-            accessory={method === selectedMethod && <Icon icon={Check} tone="accent" />}
+            accessory={method === selectedMethod && <Icon icon="Check" tone="accent" />}
             onPress={() => selectMethod(method)}
           />
         ))}

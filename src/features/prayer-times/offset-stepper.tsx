@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -47,7 +45,7 @@ export function OffsetStepper({
       </View>
       <View style={styles.controls}>
         <IconButton
-          icon={Minus}
+          icon="Minus"
           tone="accent"
           label={t`Make ${prayerName} a minute earlier`}
           disabled={offsetMinutes <= -MAX_OFFSET_MINUTES}
@@ -57,7 +55,7 @@ export function OffsetStepper({
           {minuteOfDay === null ? '–' : formatTime(minuteOfDay)}
         </Text>
         <IconButton
-          icon={Plus}
+          icon="Plus"
           tone="accent"
           label={t`Make ${prayerName} a minute later`}
           disabled={offsetMinutes >= MAX_OFFSET_MINUTES}

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
 
 import { UndoTapButton } from '@/features/common/undo-tap-button';
@@ -16,7 +15,7 @@ export function BackwardTools({
   return (
     <>
       <ToolButton
-        icon={ChevronLeft}
+        icon="ChevronLeft"
         isDirectional
         label={t`Previous`}
         disabled={controls.index === 0}

@@ -1,7 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 
 import { getUnfinishedItems } from '@/domain/practice/completion';
@@ -40,7 +37,7 @@ export function RecitationEnd({ progress, controls, header }: RecitationEndProps
           />
         ) : (
           <EmptyState
-            icon={isComplete ? CircleCheck : BookOpen}
+            icon={isComplete ? 'CircleCheck' : 'BookOpen'}
             title={isComplete ? t`Set completed` : t`You have reached the end`}
           >
             <Ornament />
@@ -49,7 +46,7 @@ export function RecitationEnd({ progress, controls, header }: RecitationEndProps
       </Page>
       <BottomBar>
         <BackwardTools controls={controls} />
-        <ToolButton icon={Check} label={t`Finish`} onPress={navigateBack} />
+        <ToolButton icon="Check" label={t`Finish`} onPress={navigateBack} />
       </BottomBar>
     </>
   );

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -48,7 +47,7 @@ export function RecitationStep({
     >
       <BackwardTools controls={controls} />
       <ToolButton
-        icon={ChevronRight}
+        icon="ChevronRight"
         isDirectional
         label={isCountable(item) && count < item.repeat ? t`Skip` : t`Next`}
         onPress={controls.showNext}

@@ -1,15 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
-import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addMonths } from '@/domain/time/month';
 import { useDateFormatter } from '@/features/common/use-date-formatter';
 import { announceMessage } from '@/ui/announce';
+import type { Glyph } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
@@ -34,7 +30,7 @@ export function MonthNavigator({
   const { formatMonth } = useDateFormatter();
   const spansYear = addMonths(minMonth, MONTHS_PER_YEAR) <= maxMonth;
 
-  const renderButton = (monthCount: number, icon: LucideIcon, label: string): ReactElement => {
+  const renderButton = (monthCount: number, icon: Glyph, label: string): ReactElement => {
     const targetMonth = addMonths(month, monthCount);
     return (
       <IconButton
@@ -52,8 +48,8 @@ export function MonthNavigator({
 
   return (
     <View style={styles.row}>
-      {spansYear && renderButton(-MONTHS_PER_YEAR, ChevronsLeft, t`Previous year`)}
-      {renderButton(-1, ChevronLeft, t`Previous month`)}
+      {spansYear && renderButton(-MONTHS_PER_YEAR, 'ChevronsLeft', t`Previous year`)}
+      {renderButton(-1, 'ChevronLeft', t`Previous month`)}
       <Text
         variant="heading"
         align="center"
@@ -64,8 +60,8 @@ export function MonthNavigator({
       >
         {formatMonth(month)}
       </Text>
-      {renderButton(1, ChevronRight, t`Next month`)}
-      {spansYear && renderButton(MONTHS_PER_YEAR, ChevronsRight, t`Next year`)}
+      {renderButton(1, 'ChevronRight', t`Next month`)}
+      {spansYear && renderButton(MONTHS_PER_YEAR, 'ChevronsRight', t`Next year`)}
     </View>
   );
 }

@@ -1,8 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -38,7 +35,7 @@ export function DeliveryHints(): ReactElement {
     <View style={{ marginTop: SPACE.lg }}>
       {hasFailure && (
         <Row
-          icon={RotateCw}
+          icon="RotateCw"
           title={t`Schedule the reminders again`}
           accessory={null}
           onPress={() => void reminderSync.sync()}
@@ -46,7 +43,7 @@ export function DeliveryHints(): ReactElement {
       )}
       {!hasPrayerTimes && enabledReminders.some(({ prayerAnchor }) => prayerAnchor) && (
         <Row
-          icon={MapPin}
+          icon="MapPin"
           title={t`No prayer times for today`}
           description={t`Reminders that follow a prayer arrive at a fixed time instead. Check your place.`}
           onPress={() => router.push('/prayer-times')}
@@ -54,7 +51,7 @@ export function DeliveryHints(): ReactElement {
       )}
       {openExactAlarmSettings && enabledReminders.length > 0 && (
         <Row
-          icon={AlarmClock}
+          icon="AlarmClock"
           title={t`Get reminders on time`}
           description={t`Android can delay them by up to an hour unless “Alarms & reminders” is allowed.`}
           onPress={allowExactAlarms}

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -33,7 +32,7 @@ export function LinkField({ link, onChange }: LinkFieldProps): ReactElement {
   return (
     <>
       <Row
-        icon={BookOpen}
+        icon="BookOpen"
         title={t`Linked chapter`}
         description={formatLink(link)}
         onPress={openPicker}

@@ -1,7 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import CircleOff from 'lucide-react-native/icons/circle-off';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
@@ -34,9 +31,9 @@ const DAILY_CHAPTER_IDS = [
   SLEEP_CHAPTER_ID,
 ];
 const OTHER_LINKS = [
-  { icon: CircleOff, link: { chapterId: null, opensPersonalSet: false } },
-  { icon: ListChecks, link: { chapterId: null, opensPersonalSet: true } },
-];
+  { icon: 'CircleOff', link: { chapterId: null, opensPersonalSet: false } },
+  { icon: 'ListChecks', link: { chapterId: null, opensPersonalSet: true } },
+] as const;
 
 interface LinkPickerProps {
   readonly onSelect: (link: ReminderLink) => void;
@@ -106,7 +103,7 @@ function MatchingChapters({
   const { results, isComplete } = useSearch(query);
   const chapterResults = results.filter(({ chapterId }) => chapterId !== null);
   if (chapterResults.length === 0 && isComplete) {
-    return <EmptyState icon={SearchX} title={t`No results`} message={t`Try another word.`} />;
+    return <EmptyState icon="SearchX" title={t`No results`} message={t`Try another word.`} />;
   }
   return (
     <>

@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Bell from 'lucide-react-native/icons/bell';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,7 +40,7 @@ export function RemindersScreen(): ReactElement {
         <PermissionBanner />
         {reminders.length === 0 && (
           <EmptyState
-            icon={Bell}
+            icon="Bell"
             title={t`No reminders yet`}
             message={t`Choose one, or add your own.`}
           >
@@ -65,7 +63,7 @@ export function RemindersScreen(): ReactElement {
       </Page>
       <BottomBar>
         <Button
-          icon={Plus}
+          icon="Plus"
           label={t`Add`}
           onPress={() => setEditor({ reminder: null })}
           style={styles.addButton}

@@ -1,8 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Moon from 'lucide-react-native/icons/moon';
-import Plus from 'lucide-react-native/icons/plus';
-import Sunrise from 'lucide-react-native/icons/sunrise';
-import Sunset from 'lucide-react-native/icons/sunset';
 import { type ReactElement, useState } from 'react';
 
 import { createSuggestion, type SuggestedSetId } from '@/domain/reminders/suggestions';
@@ -17,7 +13,7 @@ import { RADIUS, SPACE } from '@/ui/tokens';
 
 import { useReminderText } from './use-reminder-text';
 
-const ICONS = { morning: Sunrise, evening: Sunset, sleep: Moon };
+const ICONS = { morning: 'Sunrise', evening: 'Sunset', sleep: 'Moon' } as const;
 
 /** Adds an every-day reminder for a daily set in one tap. */
 export function SuggestionButton({ setId }: { readonly setId: SuggestedSetId }): ReactElement {
@@ -46,7 +42,7 @@ export function SuggestionButton({ setId }: { readonly setId: SuggestedSetId }):
       title={label}
       description={timing}
       aria-label={t`Remind me: ${label}, ${timing}`}
-      accessory={!hasLargeText && <Icon icon={Plus} tone="accent" size={20} />}
+      accessory={!hasLargeText && <Icon icon="Plus" tone="accent" size={20} />}
       disabled={isSaving}
       onPress={addSuggestion}
       style={styles.button}

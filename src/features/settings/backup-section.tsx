@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import FileDown from 'lucide-react-native/icons/file-down';
-import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactElement, useState } from 'react';
 
 import { BackupError } from '@/domain/backup/backup-error';
@@ -46,7 +44,7 @@ export function BackupSection(): ReactElement {
     <Section title={t`Backup`}>
       {outcome && <BackupNotice outcome={outcome} />}
       <Row
-        icon={FileDown}
+        icon="FileDown"
         title={t`Save a backup`}
         description={t`One file with everything you have saved. Keep it somewhere other than this device.`}
         accessory={null}
@@ -55,7 +53,7 @@ export function BackupSection(): ReactElement {
         testID="backup-export"
       />
       <Row
-        icon={FileUp}
+        icon="FileUp"
         title={t`Restore a backup`}
         description={t`Adds to what is on this device, and deletes nothing.`}
         accessory={null}

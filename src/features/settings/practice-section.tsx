@@ -1,9 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 
 import { Row } from '@/ui/row';
@@ -13,11 +9,11 @@ export function PracticeSection(): ReactElement {
   const { t } = useLingui();
   return (
     <Section title={t`Daily practice`}>
-      <Row icon={Sunrise} title={t`Prayer times`} onPress={() => router.push('/prayer-times')} />
-      <Row icon={CalendarDays} title={t`Record`} onPress={() => router.push('/record')} />
-      <Row icon={ListChecks} title={t`My daily set`} onPress={() => router.push('/my-set')} />
+      <Row icon="Sunrise" title={t`Prayer times`} onPress={() => router.push('/prayer-times')} />
+      <Row icon="CalendarDays" title={t`Record`} onPress={() => router.push('/record')} />
+      <Row icon="ListChecks" title={t`My daily set`} onPress={() => router.push('/my-set')} />
       <Row
-        icon={NotebookPen}
+        icon="NotebookPen"
         title={t`My supplications`}
         onPress={() => router.push('/my-supplications')}
       />

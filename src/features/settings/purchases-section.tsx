@@ -1,8 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 
 import { useObservable } from '@/features/common/use-observable';
@@ -26,12 +23,12 @@ export function PurchasesSection({ purchases }: PurchasesSectionProps): ReactEle
   return (
     <Section title={t`Purchases`}>
       <Row
-        icon={adsRemoved ? CircleCheck : MegaphoneOff}
+        icon={adsRemoved ? 'CircleCheck' : 'MegaphoneOff'}
         title={adsRemoved ? t(OUTCOME_MESSAGES.owned) : t`Remove ads`}
         onPress={() => router.push('/paywall')}
       />
       <Row
-        icon={RefreshCw}
+        icon="RefreshCw"
         title={t`Restore purchases`}
         disabled={isBusy}
         accessory={isBusy ? <Spinner label={t`Contacting the store`} /> : null}

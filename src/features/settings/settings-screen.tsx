@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, useScrollToTop } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
@@ -36,7 +35,7 @@ export function SettingsScreen(): ReactElement {
           <BackupSection />
           {purchases && <PurchasesSection purchases={purchases} />}
           <Section title={t`The app`}>
-            <Row icon={Info} title={t`About`} onPress={() => router.push('/about')} />
+            <Row icon="Info" title={t`About`} onPress={() => router.push('/about')} />
           </Section>
         </Incremental>
       </Page>

@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
@@ -48,11 +46,11 @@ export function PictureComposer({ item }: { readonly item: Item }): ReactElement
     return (
       <Page>
         <EmptyState
-          icon={ImageOff}
+          icon="ImageOff"
           title={t`Too long for a picture`}
           message={t`The words would be too small to read. Share them as text instead, with nothing left out.`}
         >
-          <Button icon={Share2} label={t`Share as text`} onPress={shareText} />
+          <Button icon="Share2" label={t`Share as text`} onPress={shareText} />
         </EmptyState>
       </Page>
     );
@@ -76,7 +74,7 @@ export function PictureComposer({ item }: { readonly item: Item }): ReactElement
       </Page>
       <BottomBar>
         <Button
-          icon={Share2}
+          icon="Share2"
           label={isSharing ? t`Preparing the picture…` : t`Share picture`}
           disabled={status !== 'fitted'}
           aria-busy={isSharing}
