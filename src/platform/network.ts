@@ -1,12 +1,12 @@
-import NetInfo from '@react-native-community/netinfo';
+import { addEventListener, configure } from '@react-native-community/netinfo';
 
 import { createObservable, type Unsubscribe } from '@/domain/observable';
 import type { Network, NetworkStatus } from '@/domain/ports/network';
 
 function monitorConnection(onChange: (status: NetworkStatus) => void): void {
   // By default netinfo requests a URL every minute: Google's on iOS, the page's in a browser.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  NetInfo.addEventListener(({ isConnected }) => {
+  configure({ reachabilityShouldRun: () => false });
+  addEventListener(({ isConnected }) => {
     if (isConnected !== null) onChange(isConnected ? 'online' : 'offline');
   });
 }

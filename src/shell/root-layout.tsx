@@ -1,5 +1,6 @@
 import { DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useNotificationTaps } from '@/features/reminders/use-notification-taps';
@@ -15,8 +16,11 @@ import { useInitialHistoryEntry } from './use-initial-history-entry';
 // Clears both the tab bar and a screen's bottom bar.
 const TOAST_OFFSET = 76;
 
-/** Puts the tabs below a screen that a link opened, so that Back leads to the Index. */
-export const unstable_settings = { anchor: '(tabs)' };
+/**
+ * Puts the tabs below a screen that a link opened, so that the system's Back leads to the Index.
+ * A browser's Back follows its own history, so there the hidden Index would only delay the start.
+ */
+export const unstable_settings = Platform.OS === 'web' ? {} : { anchor: '(tabs)' };
 
 export function RootLayout(): ReactElement {
   const { colors, scheme, isRtl } = useTheme();

@@ -59,7 +59,7 @@ export function Input({
         maxFontSizeMultiplier={2}
         {...props}
         aria-label={label}
-        lang={inputLanguage}
+        lang={inputLanguage === theme.language ? undefined : inputLanguage}
         keyboardAppearance={theme.scheme}
         placeholderTextColor={theme.colors.muted}
         onFocus={(event) => {
