@@ -10,7 +10,12 @@ import {
 import { findDueSet } from '@/domain/practice/due-set';
 import { preselectOccasion, type SittingLookup } from '@/domain/practice/preselection';
 import { createSteps, type Recitation, type Step } from '@/domain/practice/recitation';
-import { type ItemSet, type PracticeState, resolveSitting } from '@/domain/practice/sitting';
+import {
+  type ItemSet,
+  type PracticeState,
+  resolveSitting,
+  type Sitting,
+} from '@/domain/practice/sitting';
 import { counterSessionsTable } from '@/storage/reader-tables';
 import type { Store } from '@/storage/store';
 
@@ -25,6 +30,7 @@ function getViewKey({ chapterId, occasion }: ChapterView): string {
 export class PracticeService {
   readonly state: Observable<PracticeState>;
   private readonly setsByViewKey = new Map<string, ItemSet>();
+  private readonly sittingsBySet = new WeakMap<ItemSet, Observable<Sitting>>();
 
   constructor(
     store: Store,
@@ -68,6 +74,15 @@ export class PracticeService {
     if (chapterId === null)
       return { item, set: { items: [item], occasion: null, dailySetId: null } };
     return { item, set: this.getChapterSet({ chapterId, occasion }) };
+  }
+
+  /** The steps of one set share its sitting, which is therefore resolved once for each change. */
+  observeCount({ item, set }: Step): Observable<number> {
+    const sitting =
+      this.sittingsBySet.get(set) ??
+      deriveObservable(this.state, (state) => resolveSitting(set, state));
+    this.sittingsBySet.set(set, sitting);
+    return deriveObservable(sitting, ({ counts }) => counts.get(item.id) ?? 0);
   }
 
   /** When `item` is given, the result is an occasion on which it is said. */

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { memo, type ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Circle, Svg } from 'react-native-svg';
 
 import { useTheme } from './theme';
 
@@ -9,40 +9,29 @@ interface RingProps {
   readonly progress: number;
   readonly size: number;
   readonly strokeWidth: number;
-  readonly children?: ReactNode;
+  readonly style?: StyleProp<ViewStyle>;
 }
 
-export function Ring({ progress, size, strokeWidth, children }: RingProps): ReactElement {
+const Track = memo(Circle);
+
+export function Ring({ progress, size, strokeWidth, style }: RingProps): ReactElement {
   const { colors } = useTheme();
   const center = size / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: center, cy: center, r: radius, strokeWidth };
   return (
-    <View style={[styles.ring, { width: size, height: size }]}>
-      <View style={StyleSheet.absoluteFill}>
-        <Svg width={size} height={size} aria-hidden>
-          <Circle
-            {...circle}
-            stroke={colors.rule}
-            fill={progress >= 1 ? colors.accentWash : 'none'}
-          />
-          <Circle
-            {...circle}
-            stroke={colors.accent}
-            fill="none"
-            strokeDasharray={[circumference, circumference]}
-            strokeDashoffset={circumference * (1 - Math.min(progress, 1))}
-            transform={`rotate(-90 ${center} ${center})`}
-            testID="ring-progress"
-          />
-        </Svg>
-      </View>
-      <View style={styles.ring}>{children}</View>
-    </View>
+    <Svg width={size} height={size} style={style} aria-hidden>
+      <Track {...circle} stroke={colors.rule} fill={progress >= 1 ? colors.accentWash : 'none'} />
+      <Circle
+        {...circle}
+        stroke={colors.accent}
+        fill="none"
+        strokeDasharray={circumference}
+        strokeDashoffset={circumference * (1 - Math.min(progress, 1))}
+        transform={`rotate(-90 ${center} ${center})`}
+        testID="ring-progress"
+      />
+    </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
-});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Item } from '@/domain/book/item';
+import type { Step } from '@/domain/practice/recitation';
 import { Icon } from '@/ui/icon';
 import { Ring } from '@/ui/ring';
 import { Text } from '@/ui/text';
@@ -8,17 +8,17 @@ import { createStyles } from '@/ui/theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from '@/ui/tokens';
 
 import { CountControl } from './count-control';
+import { useCountStatus } from './use-count-status';
 
 interface CountButtonProps {
-  readonly item: Item;
-  readonly count: number;
-  /** What is left, or that it is done. */
-  readonly status: string;
+  readonly step: Step;
   readonly onPress: () => void;
 }
 
-export function CountButton({ item, count, status, onPress }: CountButtonProps): ReactElement {
+export function CountButton({ step, onPress }: CountButtonProps): ReactElement {
+  const { item } = step;
   const styles = useStyles();
+  const { count, status } = useCountStatus(step);
   const isComplete = count >= item.repeat;
   return (
     <CountControl

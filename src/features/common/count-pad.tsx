@@ -28,37 +28,38 @@ export function CountPad({ count, target, ringSize, onTap }: CountPadProps): Rea
     <CountControl
       onTap={onTap}
       accessibilityHint={`${formattedCount} ${targetCaption}`}
-      readoutStyle={styles.pad}
+      readoutStyle={[styles.pad, { minHeight: ringSize + 2 * SPACE.sm }]}
       buttonTestID="count-pad"
     >
-      <Ring progress={count / target} size={ringSize} strokeWidth={ringSize > 150 ? 6 : 4}>
-        <Text
-          variant="title"
-          align="center"
-          allowFontScaling={false}
-          style={{ minWidth: ringSize, fontSize, lineHeight: Math.round(fontSize * 1.25) }}
-          testID="count-value"
-        >
-          {formattedCount}
-        </Text>
-        <Text
-          variant="caption"
-          tone={isComplete ? 'accent' : 'muted'}
-          align="center"
-          maxFontSizeMultiplier={1.15}
-        >
-          {isComplete ? t`Completed` : targetCaption}
-        </Text>
-      </Ring>
+      <Ring
+        progress={count / target}
+        size={ringSize}
+        strokeWidth={ringSize > 150 ? 6 : 4}
+        style={styles.ring}
+      />
+      <Text
+        variant="title"
+        align="center"
+        allowFontScaling={false}
+        style={{ minWidth: ringSize, fontSize, lineHeight: Math.round(fontSize * 1.25) }}
+        testID="count-value"
+      >
+        {formattedCount}
+      </Text>
+      <Text
+        variant="caption"
+        tone={isComplete ? 'accent' : 'muted'}
+        align="center"
+        maxFontSizeMultiplier={1.15}
+      >
+        {isComplete ? t`Completed` : targetCaption}
+      </Text>
     </CountControl>
   );
 }
 
 const styles = StyleSheet.create({
-  pad: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: SPACE.sm,
-  },
+  pad: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  // With no insets, it is centred like its siblings.
+  ring: { position: 'absolute', zIndex: -1 },
 });

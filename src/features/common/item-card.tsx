@@ -1,5 +1,4 @@
-import { useLingui } from '@lingui/react/macro';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isCountable } from '@/domain/practice/completion';
@@ -13,50 +12,55 @@ import { ItemMenu } from './item-menu';
 import { ItemSource } from './item-source';
 import { ItemText } from './item-text';
 import { useServices } from './services-context';
+import { useCountStatus } from './use-count-status';
 import { useItemAccessibility } from './use-item-accessibility';
-import { useItemActions } from './use-item-actions';
+import { type ItemAction, useItemActions } from './use-item-actions';
 import { useLocalization } from './use-localization';
 import { useTapReporter } from './use-tap-reporter';
 
 interface ItemCardProps {
   readonly step: Step;
-  readonly count: number;
   /** The sequence that the card belongs to, whose end has its own signal. */
   readonly steps?: readonly Step[];
 }
 
-/** An item with its source, its count and its actions. */
-export const ItemCard = memo(function ItemCard({
-  step,
-  count,
-  steps,
-}: ItemCardProps): ReactElement {
+interface AccessibleCardProps {
+  readonly step: Step;
+  readonly actions: readonly ItemAction[];
+  readonly onCount: () => void;
+  readonly children: ReactNode;
+}
+
+// Observes the count by itself, so that a tap does not render `children` again.
+function AccessibleCard({ step, actions, onCount, children }: AccessibleCardProps): ReactElement {
   const { item } = step;
-  const { t } = useLingui();
+  const { status } = useCountStatus(step);
+  const counter = isCountable(item) ? { status, onPress: onCount } : undefined;
+  const accessibilityProps = useItemAccessibility(item, actions, counter);
+  return (
+    <View {...accessibilityProps} style={styles.card} testID={`item-${item.id}`}>
+      {children}
+    </View>
+  );
+}
+
+/** An item with its source, its count and its actions. */
+export const ItemCard = memo(function ItemCard({ step, steps }: ItemCardProps): ReactElement {
+  const { item } = step;
   const { counting } = useServices();
   const { formatNumber } = useLocalization();
   const reportTap = useTapReporter();
   const { primary, secondary } = useItemActions(step);
-
-  const remainingCount = formatNumber(item.repeat - count);
-  const counter = isCountable(item) && {
-    status: count >= item.repeat ? t`Done` : t`${remainingCount} left`,
-    onPress: () => reportTap(counting.addTap(step, { steps, stopsAtTarget: true })),
-  };
-  const accessibilityProps = useItemAccessibility(
-    item,
-    [...primary, ...secondary],
-    counter || undefined,
-  );
+  const addTap = (): void => reportTap(counting.addTap(step, { steps, stopsAtTarget: true }));
 
   return (
-    <View {...accessibilityProps} style={styles.card} testID={`item-${item.id}`}>
+    <AccessibleCard step={step} actions={[...primary, ...secondary]} onCount={addTap}>
       <ItemText item={item} />
       <View style={styles.footer}>
-        <View style={styles.source}>
-          <ItemSource item={item} />
-        </View>
-        {counter && <Text variant="label" tone="muted">{`×${formatNumber(item.repeat)}`}</Text>}
+        <ItemSource item={item} style={styles.source} />
+        {isCountable(item) && (
+          <Text variant="label" tone="muted">{`×${formatNumber(item.repeat)}`}</Text>
+        )}
       </View>
       <View style={styles.controls}>
         <View style={styles.actions}>
@@ -74,9 +78,9 @@ export const ItemCard = memo(function ItemCard({
           ))}
           <ItemMenu actions={secondary} />
         </View>
-        {counter && <CountButton {...counter} item={item} count={count} />}
+        {isCountable(item) && <CountButton step={step} onPress={addTap} />}
       </View>
-    </View>
+    </AccessibleCard>
   );
 });
 

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { Item } from '@/domain/book/item';
 import { detectLanguage } from '@/domain/text/script';
@@ -11,12 +11,17 @@ import { useLocalization } from './use-localization';
 interface ItemSourceProps {
   readonly item: Item;
   readonly align?: TextAlignment;
+  readonly style?: StyleProp<ViewStyle>;
 }
 
-export const ItemSource = memo(function ItemSource({ item, align }: ItemSourceProps): ReactElement {
+export const ItemSource = memo(function ItemSource({
+  item,
+  align,
+  style,
+}: ItemSourceProps): ReactElement {
   const { language } = useLocalization();
   return (
-    <View>
+    <View style={style}>
       {useItemLabels(item).sources.map((source) => (
         <Text
           key={source}

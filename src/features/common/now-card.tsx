@@ -7,13 +7,13 @@ import { PAGE_MARGIN, RADIUS, SPACE } from '@/ui/tokens';
 import { DailySetLinks } from './daily-set-links';
 import { DueSetButton } from './due-set-button';
 import { useServices } from './services-context';
-import { usePracticeState } from './use-practice-state';
+import { useFocusedObservable } from './use-focused-observable';
 
 /** Offers the set that is due, with the other daily sets a tap away. */
 export const NowCard = memo(function NowCard(): ReactElement {
   const styles = useStyles();
   const { practice } = useServices();
-  const dueSetId = practice.findDueSet(usePracticeState());
+  const dueSetId = practice.findDueSet(useFocusedObservable(practice.state));
   return (
     <View style={styles.card} testID="now-card">
       <DueSetButton setId={dueSetId} />

@@ -1,15 +1,16 @@
 import { useMemo } from 'react';
 
 import { getProgress, type Progress, type Step } from '@/domain/practice/recitation';
-import { resolveSitting } from '@/domain/practice/sitting';
 
-import { usePracticeState } from './use-practice-state';
+import { useServices } from './services-context';
+import { useFocusedObservable } from './use-focused-observable';
 
 export function useProgress(steps: readonly Step[]): Progress {
-  const state = usePracticeState();
+  const state = useFocusedObservable(useServices().practice.state);
   return useMemo(() => getProgress(steps, state), [steps, state]);
 }
 
-export function useCount({ item, set }: Step): number {
-  return resolveSitting(set, usePracticeState()).counts.get(item.id) ?? 0;
+export function useCount(step: Step): number {
+  const { practice } = useServices();
+  return useFocusedObservable(useMemo(() => practice.observeCount(step), [practice, step]));
 }

@@ -10,7 +10,6 @@ import { ReadingScreen } from '@/features/common/reading-screen';
 import { RedirectToIndex } from '@/features/common/redirect-to-index';
 import { useServices } from '@/features/common/services-context';
 import { useSelector } from '@/features/common/use-observable';
-import { useCount } from '@/features/common/use-progress';
 import { useSaveFailureHandler } from '@/features/common/use-save-failure-handler';
 import { useUndoToast } from '@/features/common/use-undo-toast';
 import { BottomBar } from '@/ui/bottom-bar';
@@ -21,7 +20,7 @@ import { Page } from '@/ui/page';
 function CustomItemCard({ item }: { readonly item: Item }): ReactElement {
   const { practice } = useServices();
   const step = useMemo(() => practice.getItemStep(item, null), [practice, item]);
-  return <ItemCard step={step} count={useCount(step)} />;
+  return <ItemCard step={step} />;
 }
 
 export function CustomItemScreen(): ReactElement {
