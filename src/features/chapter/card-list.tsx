@@ -1,23 +1,17 @@
-import { Fragment, type ReactElement, useRef, useState } from 'react';
-import {
-  type LayoutChangeEvent,
-  type ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Fragment, type ReactElement } from 'react';
 
 import type { Item } from '@/domain/book/item';
 import type { Step } from '@/domain/practice/recitation';
 import { ItemCard } from '@/features/common/item-card';
-import { useProgress } from '@/features/common/use-progress';
+import { AnchoredPage } from '@/ui/anchored-page';
 import { Ornament } from '@/ui/ornament';
 import { Page } from '@/ui/page';
 import { useIncrementalCount } from '@/ui/use-incremental-count';
 
 import { EntryDivider } from './entry-divider';
 
-const CARDS_PER_FRAME = 3;
+const CARDS_PER_FRAME = 2;
+const SHORT_CARDS_PER_SCREEN = 3;
 // A card with a text of this length fills most of a phone's screen by itself.
 const LONG_TEXT_LENGTH = 200;
 
@@ -27,54 +21,37 @@ interface CardListProps {
   readonly targetItem: Item | undefined;
 }
 
-/** A plain ScrollView, since a virtualized list cannot scroll exactly to a tall, unmeasured item. */
+/**
+ * Mounts the cards on screen, then those on either side of them. A virtualized list could not open
+ * exactly at a tall, unmeasured item.
+ */
 export function CardList({ steps, targetItem }: CardListProps): ReactElement {
-  const { counts } = useProgress(steps);
-  const scrollRef = useRef<ScrollView>(null);
   const targetIndex = Math.max(
     0,
     steps.findIndex(({ item }) => item === targetItem),
   );
-  const isFirstCardLong = (steps[targetIndex]?.item.textPlain.length ?? 0) >= LONG_TEXT_LENGTH;
-  const renderedCount = useIncrementalCount(
-    steps.length,
-    targetIndex + (isFirstCardLong ? 1 : CARDS_PER_FRAME),
-    CARDS_PER_FRAME,
-  );
-  const [isPositioned, setIsPositioned] = useState(targetIndex === 0);
-  const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
+  const isTargetLong = (steps[targetIndex]?.item.textPlain.length ?? 0) >= LONG_TEXT_LENGTH;
+  const screenEndIndex = targetIndex + (isTargetLong ? 1 : SHORT_CARDS_PER_SCREEN);
+  const maxSideCount = Math.max(targetIndex, steps.length - screenEndIndex);
+  const sideCount = useIncrementalCount(maxSideCount, 0, CARDS_PER_FRAME);
+  const startIndex = Math.max(0, targetIndex - sideCount);
+  const endIndex = screenEndIndex + sideCount;
 
-  const scrollToTarget = ({ nativeEvent }: LayoutChangeEvent): void => {
-    if (isPositioned) return;
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
-    setIsPositioned(true);
-  };
-
-  const cards = steps.slice(0, renderedCount).map((step, index) => (
+  const cards = steps.map((step, index) => (
     <Fragment key={step.item.id}>
       <EntryDivider
         entryNumber={step.item.number === steps[index - 1]?.item.number ? null : step.item.number}
       />
-      <ItemCard step={step} steps={steps} count={counts.get(step.item.id) ?? 0} />
+      <ItemCard step={step} steps={steps} />
     </Fragment>
   ));
-
-  return (
-    <Page
-      ref={scrollRef}
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-      style={!isPositioned && styles.hidden}
-    >
-      {cards.slice(0, targetIndex)}
-      {/* The minimum height lets even the last item scroll to the top. */}
-      <View onLayout={scrollToTarget} style={targetIndex > 0 && { minHeight: viewportHeight }}>
-        {cards.slice(targetIndex)}
-        {renderedCount >= steps.length && <Ornament />}
-      </View>
-    </Page>
+  const content = (
+    <>
+      {cards.slice(targetIndex, endIndex)}
+      {endIndex >= steps.length && <Ornament />}
+    </>
   );
-}
 
-const styles = StyleSheet.create({
-  hidden: { opacity: 0 },
-});
+  if (targetIndex === 0) return <Page>{content}</Page>;
+  return <AnchoredPage leading={cards.slice(startIndex, targetIndex)}>{content}</AnchoredPage>;
+}
