@@ -7,7 +7,7 @@ import {
   use,
   useState,
 } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { createStyles, type TextLanguage, useTheme } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from './tokens';
@@ -20,6 +20,9 @@ export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<InputHan
 export const InputComponentContext = createContext<{ Component: InputComponent }>({
   Component: TextInput,
 });
+
+// For Arabic typed into an English field. Phones take only one family, and use their own fallback.
+const FALLBACK_FONTS = Platform.OS === 'web' ? `, ${TYPE_STYLES.ar.body.fontFamily}` : '';
 
 export interface InputProps extends TextInputProps {
   /** The accessible name. */
@@ -72,7 +75,7 @@ export function Input({
         }}
         style={[
           styles.input,
-          { fontFamily, fontSize, textAlign },
+          { fontFamily: fontFamily + FALLBACK_FONTS, fontSize, textAlign },
           props.multiline && styles.multiline,
           style,
         ]}

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AdBanner } from '@/features/common/ad-banner';
@@ -11,6 +11,7 @@ import { IconButton } from '@/ui/icon-button';
 import { SearchField } from '@/ui/search-field';
 import { COLUMN_STYLE, PAGE_MARGIN, SPACE } from '@/ui/tokens';
 
+import { CardWarmUp } from './card-warm-up';
 import { CounterButton } from './counter-button';
 import { IndexLists } from './index-lists';
 
@@ -19,8 +20,6 @@ function SearchableIndex(): ReactElement {
   const { t } = useLingui();
   const { search } = useServices();
   const [query, setQuery] = useState('');
-  // The list follows in a render that the next keystroke can interrupt.
-  const displayedQuery = useDeferredValue(query.trim());
   const clearQuery = useCallback(() => setQuery(''), []);
   return (
     <>
@@ -33,11 +32,8 @@ function SearchableIndex(): ReactElement {
           testID="search-input"
         />
       </View>
-      <View
-        collapsable={false}
-        style={[styles.list, displayedQuery !== query.trim() && styles.stale]}
-      >
-        <IndexLists query={displayedQuery} onClear={clearQuery} />
+      <View style={styles.list}>
+        <IndexLists query={query.trim()} onClear={clearQuery} />
       </View>
     </>
   );
@@ -60,6 +56,7 @@ export function IndexScreen(): ReactElement {
     <Screen kind="tab" title={t(APP_NAME)} actions={actions}>
       <SearchableIndex />
       <AdBanner />
+      <CardWarmUp />
     </Screen>
   );
 }
@@ -67,6 +64,4 @@ export function IndexScreen(): ReactElement {
 const styles = StyleSheet.create({
   field: { ...COLUMN_STYLE, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACE.sm },
   list: { flex: 1 },
-  // A row that is about to be replaced must not take a tap.
-  stale: { pointerEvents: 'none' },
 });

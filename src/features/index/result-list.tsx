@@ -1,13 +1,19 @@
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useRef } from 'react';
-import { FlatList, Keyboard, Platform } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Keyboard, Platform, type ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { SearchResult } from '@/domain/search/search-result';
 import { SearchResultRow } from '@/features/common/search-result-row';
-import { SCROLL_VIEW_STYLE } from '@/ui/page';
-import { COLUMN_STYLE } from '@/ui/tokens';
+import { Page } from '@/ui/page';
 
-import { getRowKey, useResultRows } from './use-result-rows';
+import { countRowsToFill, MIN_ROW_HEIGHT } from './row-estimates';
+
+/** The top bar, the search field and the tab bar. */
+const MIN_CHROME_HEIGHT = 160;
+
+function getRowTestId({ chapterId, itemId }: SearchResult): string {
+  return chapterId === null ? `custom-result-${itemId}` : `chapter-${chapterId}`;
+}
 
 function getResultPath({ chapterId, itemId, occasion }: SearchResult): string {
   if (chapterId === null) return `/my-supplications/${itemId}`;
@@ -20,34 +26,47 @@ function openResult(result: SearchResult): void {
   router.navigate(getResultPath(result));
 }
 
-function renderRow({ item }: { readonly item: SearchResult }): ReactElement {
-  return <SearchResultRow result={item} onSelect={openResult} testID={getRowKey(item)} />;
-}
-
 interface ResultListProps {
   readonly query: string;
   readonly results: readonly SearchResult[];
 }
 
+/**
+ * Mounts rows only as far as the reader has scrolled. A FlatList would measure every row after
+ * each keystroke, and fill the screen over several frames.
+ */
 export function ResultList({ query, results }: ResultListProps): ReactElement {
-  const listRef = useRef<FlatList<SearchResult>>(null);
-  const rows = useResultRows(results);
+  const pageRef = useRef<ScrollView>(null);
+  const isScrolled = useRef(false);
+  const [screenCount, setScreenCount] = useState(1);
+  const screenHeight = Math.max(useWindowDimensions().height - MIN_CHROME_HEIGHT, MIN_ROW_HEIGHT);
+  const rowCount = countRowsToFill(results, screenCount * screenHeight);
+
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (isScrolled.current) pageRef.current?.scrollTo({ y: 0, animated: false });
   }, [query]);
+
+  const handleScroll = (offset: number): void => {
+    isScrolled.current = offset > 0;
+    // Stays at least one screen ahead of the scroll.
+    setScreenCount(offset > 0 ? Math.ceil(offset / screenHeight) + 2 : 1);
+  };
+
   return (
-    <FlatList
-      ref={listRef}
-      data={rows}
-      keyExtractor={getRowKey}
-      renderItem={renderRow}
-      windowSize={3}
-      maxToRenderPerBatch={5}
-      keyboardShouldPersistTaps="handled"
+    <Page
+      ref={pageRef}
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
       // react-native-web would blur the field on any scroll, including the one above.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      style={SCROLL_VIEW_STYLE}
-      contentContainerStyle={COLUMN_STYLE}
-    />
+    >
+      {results.slice(0, rowCount).map((result) => {
+        const testID = getRowTestId(result);
+        return (
+          <SearchResultRow key={testID} result={result} onSelect={openResult} testID={testID} />
+        );
+      })}
+      <View style={{ height: (results.length - rowCount) * MIN_ROW_HEIGHT }} />
+    </Page>
   );
 }

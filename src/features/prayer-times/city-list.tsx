@@ -58,7 +58,7 @@ export const CityList = memo(function CityList({
   }
   // Index keys let each keystroke update the rows in place instead of remounting them.
   return (
-    <Incremental initialCount={10} batchSize={20}>
+    <Incremental initialCount={13} batchSize={20}>
       {results.map((city, index) => (
         <CityRow key={index} city={city} />
       ))}

@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { LOCATOR_FAILURES } from '@/domain/ports/locator';
@@ -23,12 +23,12 @@ const FAILURE_MESSAGES = {
   unavailable: msg`Your location could not be found. Choose your city, or check that location is switched on and try again.`,
 };
 
-export function LocationScreen(): ReactElement {
+// Holds the query below the Screen, so that a keystroke does not render the top bar again.
+function CitySearch(): ReactElement {
   const { t } = useLingui();
   const params = useLocalSearchParams<{ failure?: string }>();
   const [failure, setFailure] = useState(LOCATOR_FAILURES.find((name) => name === params.failure));
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const pageRef = useRef<ScrollView>(null);
   const failureMessage = failure && t(FAILURE_MESSAGES[failure]);
   useEffect(() => {
@@ -40,7 +40,7 @@ export function LocationScreen(): ReactElement {
   };
 
   return (
-    <Screen title={t`Choose a city`}>
+    <>
       <View style={styles.control}>
         <SearchField
           label={t`City or country`}
@@ -63,8 +63,17 @@ export function LocationScreen(): ReactElement {
             </View>
           </>
         )}
-        <CityList query={deferredQuery} />
+        <CityList query={query} />
       </Page>
+    </>
+  );
+}
+
+export function LocationScreen(): ReactElement {
+  const { t } = useLingui();
+  return (
+    <Screen title={t`Choose a city`}>
+      <CitySearch />
     </Screen>
   );
 }
