@@ -14,7 +14,9 @@ import { createStyles } from '@/ui/theme';
 import { RADIUS, SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-import { StatusDots } from './set-status';
+import { StatusDots } from './status-dots';
+
+export const DAY_WIDTH = `${100 / 7}%` as const;
 
 interface DayCellProps {
   readonly day: DayKey;
@@ -65,14 +67,14 @@ export const DayCell = memo(function DayCell({
       >
         {formatNumber(parseDay(day).dayOfMonth)}
       </Text>
-      <StatusDots statuses={statuses} />
+      {statuses.length > 0 && <StatusDots statuses={statuses} />}
     </Touchable>
   );
 });
 
 const useStyles = createStyles((colors) => ({
   cell: {
-    flexGrow: 1,
+    width: DAY_WIDTH,
     minHeight: 56,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,

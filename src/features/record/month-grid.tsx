@@ -14,7 +14,7 @@ import { useDateFormatter } from '@/features/common/use-date-formatter';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 
-import { DayCell } from './day-cell';
+import { DAY_WIDTH, DayCell } from './day-cell';
 
 interface MonthGridProps {
   readonly today: DayKey;
@@ -51,20 +51,21 @@ export function MonthGrid({
       </View>
       {getMonthWeeks(month).map((week, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
-          {week.map((day, dayIndex) => (
-            <View key={dayIndex} style={styles.column}>
-              {day !== null && (
-                <DayCell
-                  day={day}
-                  practiceDay={getPracticeDay(day)}
-                  isToday={day === today}
-                  isSelected={day === selectedDay}
-                  isDisabled={day > today && getPracticeDay(day) === EMPTY_PRACTICE_DAY}
-                  onSelect={onSelect}
-                />
-              )}
-            </View>
-          ))}
+          {week.map((day, dayIndex) =>
+            day === null ? (
+              <View key={dayIndex} style={styles.column} />
+            ) : (
+              <DayCell
+                key={dayIndex}
+                day={day}
+                practiceDay={getPracticeDay(day)}
+                isToday={day === today}
+                isSelected={day === selectedDay}
+                isDisabled={day > today && getPracticeDay(day) === EMPTY_PRACTICE_DAY}
+                onSelect={onSelect}
+              />
+            ),
+          )}
         </View>
       ))}
     </View>
@@ -75,5 +76,5 @@ const styles = StyleSheet.create({
   grid: { paddingHorizontal: SPACE.xs },
   week: { flexDirection: 'row' },
   weekdayNames: { paddingBottom: SPACE.xs },
-  column: { flex: 1 },
+  column: { width: DAY_WIDTH },
 });

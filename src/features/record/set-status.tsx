@@ -8,37 +8,17 @@ import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { RADIUS, SPACE } from '@/ui/tokens';
 
-const DOT_SIZE = 5;
-const DOT_GAP = 2;
-const DOTS_PER_ROW = 4;
-
 const STATUS_NAMES = {
   completed: msg({ message: 'Completed', context: 'daily set' }),
   begun: msg({ message: 'Begun', context: 'daily set' }),
 };
-
-/** One dot for each set: filled when completed, hollow when begun. Other sets leave no gap. */
-export function StatusDots({
-  statuses,
-}: {
-  readonly statuses: readonly SetStatus[];
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.dots}>
-      {statuses.map((status, index) => (
-        <View key={index} style={[styles.dot, styles[status]]} />
-      ))}
-    </View>
-  );
-}
 
 export function StatusLabel({ status }: { readonly status: SetStatus }): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
   return (
     <View style={styles.label}>
-      <View style={[styles.dot, styles.labelDot, styles[status]]} />
+      <View style={[styles.dot, styles[status]]} />
       <Text variant="caption" tone="muted">
         {t(STATUS_NAMES[status])}
       </Text>
@@ -57,18 +37,9 @@ export function StatusLegend(): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
-  dots: {
-    width: DOTS_PER_ROW * (DOT_SIZE + DOT_GAP),
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignSelf: 'center',
-    justifyContent: 'center',
-    gap: DOT_GAP,
-    marginTop: DOT_GAP,
-  },
   dot: {
-    width: DOT_SIZE,
-    height: DOT_SIZE,
+    width: SPACE.sm,
+    height: SPACE.sm,
     borderRadius: RADIUS.round,
     borderWidth: 1,
     borderColor: colors.accent,
@@ -76,7 +47,6 @@ const useStyles = createStyles((colors) => ({
   completed: { backgroundColor: colors.accent },
   begun: {},
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  labelDot: { width: SPACE.sm, height: SPACE.sm },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
