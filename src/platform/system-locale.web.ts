@@ -8,6 +8,12 @@ export function getTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
+// Constructing a DateTimeFormat is slow, and every formatted time needs this answer.
+let is24HourLocale: boolean | undefined;
+
 export function uses24HourClock(): boolean {
-  return !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12;
+  is24HourLocale ??= !new Intl.DateTimeFormat(navigator.language, {
+    hour: 'numeric',
+  }).resolvedOptions().hour12;
+  return is24HourLocale;
 }

@@ -34,7 +34,7 @@ const SHEET_INPUT = {
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: 180 };
 
-export default function SheetPanel({
+export function SheetPanel({
   title,
   onClose,
   closeRef,

@@ -21,6 +21,11 @@ export type DraftValidation =
   | { readonly isValid: true; readonly input: ReminderInput }
   | { readonly isValid: false; readonly invalidFields: readonly DraftField[] };
 
+/** arktype builds a type at its first call, which would otherwise delay the first save. */
+export function warmUpDraftValidation(): void {
+  Fields({ label: 'Label', minuteOfDay: 0, offsetMinutes: 0, days: [1] });
+}
+
 export function validateDraft(draft: ReminderDraft, moment: Moment): DraftValidation {
   const followsPrayer = draft.timing === 'prayer';
   const fields = Fields({

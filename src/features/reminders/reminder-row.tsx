@@ -6,6 +6,7 @@ import { detectLanguage } from '@/domain/text/script';
 import { useServices } from '@/features/common/services-context';
 import { useLocalization } from '@/features/common/use-localization';
 import { useSaveFailureHandler } from '@/features/common/use-save-failure-handler';
+import { memoizeControl } from '@/ui/memoize-control';
 import { Switch } from '@/ui/switch';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
@@ -17,10 +18,13 @@ import { useReminderText } from './use-reminder-text';
 
 interface ReminderRowProps {
   readonly reminder: Reminder;
-  readonly onEdit: () => void;
+  readonly onPress: () => void;
 }
 
-export function ReminderRow({ reminder, onEdit }: ReminderRowProps): ReactElement {
+export const ReminderRow = memoizeControl(function ReminderRow({
+  reminder,
+  onPress,
+}: ReminderRowProps): ReactElement {
   const styles = useStyles();
   const { reminders } = useServices();
   const { language } = useLocalization();
@@ -33,7 +37,7 @@ export function ReminderRow({ reminder, onEdit }: ReminderRowProps): ReactElemen
   };
   return (
     <View style={styles.row} testID="reminder-row">
-      <Touchable onPress={onEdit} style={styles.summary}>
+      <Touchable onPress={onPress} style={styles.summary}>
         <Text variant="heading" tone={tone} language={detectLanguage(label, language)}>
           {label}
         </Text>
@@ -45,7 +49,7 @@ export function ReminderRow({ reminder, onEdit }: ReminderRowProps): ReactElemen
       <Switch label={label} value={enabled} onChange={setEnabled} />
     </View>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   row: {

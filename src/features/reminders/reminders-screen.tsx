@@ -10,9 +10,11 @@ import { useObservable } from '@/features/common/use-observable';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Incremental } from '@/ui/incremental';
 import { Page } from '@/ui/page';
 import { runAfterPaint } from '@/ui/run-after-paint';
 import { Section } from '@/ui/section';
+import { preloadSheet } from '@/ui/sheet';
 import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
 
 import { DeliveryHints } from './delivery-hints';
@@ -21,9 +23,14 @@ import { ReminderEditor } from './reminder-editor';
 import { ReminderRow } from './reminder-row';
 import { SuggestionButton } from './suggestion-button';
 
+const ROWS_PER_SCREEN = 7;
+
 function preloadEditor(): void {
   // A failed load is retried, and reported, when the editor needs it.
-  void Promise.allSettled([import('@/ui/sheet-panel'), import('@/domain/validators')]);
+  void Promise.allSettled([
+    preloadSheet(),
+    import('@/domain/validators').then((validators) => validators.warmUpDraftValidation()),
+  ]);
 }
 
 export function RemindersScreen(): ReactElement {
@@ -47,13 +54,15 @@ export function RemindersScreen(): ReactElement {
             {suggestions}
           </EmptyState>
         )}
-        {reminders.map((reminder) => (
-          <ReminderRow
-            key={reminder.id}
-            reminder={reminder}
-            onEdit={() => setEditor({ reminder })}
-          />
-        ))}
+        <Incremental initialCount={ROWS_PER_SCREEN} batchSize={ROWS_PER_SCREEN}>
+          {reminders.map((reminder) => (
+            <ReminderRow
+              key={reminder.id}
+              reminder={reminder}
+              onPress={() => setEditor({ reminder })}
+            />
+          ))}
+        </Incremental>
         {reminders.length > 0 && suggestions.length > 0 && (
           <Section title={t`Suggestions`}>
             <View style={styles.suggestions}>{suggestions}</View>

@@ -39,7 +39,7 @@ export function useReminderForm(props: ReminderFormProps): ReminderFormState {
   const moment = useObservable(time.moment);
   const [initialDraft] = useState(() => createDraft(reminder, formatNumber));
   const [draft, setDraft] = useState(initialDraft);
-  // Loaded by the first save. From then on, each edit is validated at once.
+  // Set by the first invalid save. From then on, each edit is validated at once.
   const [validator, setValidator] = useState<typeof validateDraft>();
   const [writeError, setWriteError] = useState<string>();
   const isWriting = useRef(false);
@@ -74,9 +74,8 @@ export function useReminderForm(props: ReminderFormProps): ReminderFormState {
 
   const saveDraft = async (): Promise<void> => {
     const validators = await import('@/domain/validators');
-    setValidator(() => validators.validateDraft);
     const result = validators.validateDraft(draft, moment);
-    if (!result.isValid) return;
+    if (!result.isValid) return setValidator(() => validators.validateDraft);
     if (!reminder) runWrite(() => reminders.addReminder(result.input));
     else runWrite(() => reminders.updateReminder(reminder.id, result.input));
   };
