@@ -13,7 +13,8 @@ export function PageList<Row>(props: PageListProps<Row>): ReactElement {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={8}
+      initialNumToRender={5}
+      maxToRenderPerBatch={5}
       windowSize={5}
       {...props}
       style={[SCROLL_VIEW_STYLE, props.style]}

@@ -23,7 +23,10 @@ export function convertCustomItem({ id, text, repeat, title, source }: CustomIte
     kind: 'recitation',
     role: null,
     textAr: text,
-    textPlain: stripDiacritics(text),
+    // A list converts up to a thousand items, and shows only a few.
+    get textPlain() {
+      return stripDiacritics(text);
+    },
     repeat,
     occasions: [],
     isOncePerDay: false,

@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Item } from '@/domain/book/item';
 import { createExcerpt } from '@/domain/book/item-excerpt';
 import { detectLanguage } from '@/domain/text/script';
 import { Text } from '@/ui/text';
+import { MAX_COLUMN_WIDTH } from '@/ui/tokens';
 
 import { Passage } from './passage';
 import { useScaledFontSize } from './passage-style';
@@ -17,8 +18,9 @@ interface ItemSummaryProps {
   readonly caption?: string;
 }
 
-// More than two lines hold, and far less to lay out than a whole surah.
-const EXCERPT_LENGTH = 500;
+const LINE_COUNT = 2;
+// More than any of the fonts fits, marks included. Longer text would be shaped and never shown.
+const MAX_CHARACTERS_PER_EM = 6;
 const FONT_SIZE_RATIO = 0.9;
 
 /** The content of a list row: an item's name, its first two lines and a caption. */
@@ -29,11 +31,13 @@ export const ItemSummary = memo(function ItemSummary({
   const { language } = useLocalization();
   const origin = useItemOrigin(item);
   const fontSize = Math.round(useScaledFontSize() * FONT_SIZE_RATIO);
+  const lineWidth = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
+  const maxLength = Math.ceil(lineWidth / fontSize) * MAX_CHARACTERS_PER_EM * LINE_COUNT;
   const name = item.name?.[language];
   const excerpt = {
     ...item,
-    textAr: createExcerpt(item.textAr, EXCERPT_LENGTH),
-    textPlain: createExcerpt(item.textPlain, EXCERPT_LENGTH),
+    textAr: createExcerpt(item.textAr, maxLength),
+    textPlain: createExcerpt(item.textPlain, maxLength),
   };
   return (
     <View style={styles.summary}>
@@ -42,7 +46,7 @@ export const ItemSummary = memo(function ItemSummary({
           {name}
         </Text>
       )}
-      <Passage item={excerpt} fontSize={fontSize} numberOfLines={2} />
+      <Passage item={excerpt} fontSize={fontSize} numberOfLines={LINE_COUNT} />
       <Text variant="caption" tone="muted">
         {caption ?? origin}
       </Text>
