@@ -1,7 +1,7 @@
 import { I18nProvider } from '@lingui/react';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useColorScheme, useWindowDimensions, View } from 'react-native';
 
 import type { Device } from '@/domain/ports/device';
 import type { Settings } from '@/domain/settings/settings';
@@ -52,7 +52,9 @@ export function AppearanceProvider({
     <I18nProvider i18n={i18n}>
       <ThemeContext value={theme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <DirectionRoot style={{ backgroundColor }}>{children}</DirectionRoot>
+        <View style={{ flex: 1, backgroundColor }}>
+          <DirectionRoot>{children}</DirectionRoot>
+        </View>
       </ThemeContext>
     </I18nProvider>
   );

@@ -1,8 +1,8 @@
 import { ExpoRoot } from 'expo-router';
-import { type ComponentProps, memo, type ReactElement, useEffect } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from 'react';
 
-import { ServicesContext } from '@/features/common/services-context';
-import { useSelector } from '@/features/common/use-observable';
+import { ServicesContext, useServices } from '@/features/common/services-context';
+import { useSetting } from '@/features/common/use-setting';
 import type { Launch } from '@/services/launcher';
 import { runAfterPaint } from '@/ui/run-after-paint';
 
@@ -18,12 +18,22 @@ interface LaunchedAppProps {
   readonly onRetry: () => Promise<void>;
 }
 
-const Router = memo(ExpoRoot);
+// Observes the settings by itself, so that `children` keep their identity when one changes.
+function StoredAppearance({ children }: { readonly children: ReactNode }): ReactElement {
+  const { device } = useServices();
+  return (
+    <AppearanceProvider
+      language={useSetting('language')}
+      theme={useSetting('theme')}
+      device={device}
+    >
+      {children}
+    </AppearanceProvider>
+  );
+}
 
 export function LaunchedApp({ launch, routes, onRetry }: LaunchedAppProps): ReactElement {
   const { services, databaseStatus, startBackgroundWork } = launch;
-  const language = useSelector(services.settings.current, (settings) => settings.language);
-  const theme = useSelector(services.settings.current, (settings) => settings.theme);
 
   useEffect(() => {
     if (databaseStatus === 'locked') return;
@@ -34,14 +44,14 @@ export function LaunchedApp({ launch, routes, onRetry }: LaunchedAppProps): Reac
   }, [databaseStatus, startBackgroundWork]);
 
   return (
-    <AppearanceProvider language={language} theme={theme} device={services.device}>
-      <DatabaseGate status={databaseStatus} onRetry={onRetry}>
-        <ServicesContext value={services}>
+    <ServicesContext value={services}>
+      <StoredAppearance>
+        <DatabaseGate status={databaseStatus} onRetry={onRetry}>
           <ErrorBoundary>
-            <Router context={routes} />
+            <ExpoRoot context={routes} />
           </ErrorBoundary>
-        </ServicesContext>
-      </DatabaseGate>
-    </AppearanceProvider>
+        </DatabaseGate>
+      </StoredAppearance>
+    </ServicesContext>
   );
 }

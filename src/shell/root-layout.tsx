@@ -15,6 +15,8 @@ import { useInitialHistoryEntry } from './use-initial-history-entry';
 
 // Clears both the tab bar and a screen's bottom bar.
 const TOAST_OFFSET = 76;
+// In a browser, a card would discard the layout of the screen below, and Back would have to redo it.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 /**
  * Puts the tabs below a screen that a link opened, so that the system's Back leads to the Index.
@@ -41,7 +43,11 @@ export function RootLayout(): ReactElement {
     <LocaleProvider direction={isRtl ? 'rtl' : 'ltr'}>
       <ThemeProvider value={navigationTheme}>
         <Stack
-          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+          screenOptions={{
+            headerShown: false,
+            presentation: PRESENTATION,
+            animation: isMotionReduced ? 'none' : 'default',
+          }}
           screenLayout={renderScreenInBoundary}
           screenListeners={{ blur: hideToast }}
         />

@@ -1,19 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { Platform, View } from 'react-native';
 
 import { useTheme } from './theme';
 
-interface DirectionRootProps {
-  readonly style?: StyleProp<ViewStyle>;
-  readonly children: ReactNode;
-}
-
 /** Sets the layout direction without I18nManager's restart. Each native window needs its own. */
-export function DirectionRoot({ style, children }: DirectionRootProps): ReactElement {
+export function DirectionRoot({ children }: { readonly children: ReactNode }): ReactElement {
   const direction = useTheme().isRtl ? 'rtl' : 'ltr';
-  return (
-    <View dir={direction} style={[{ flex: 1 }, Platform.OS !== 'web' && { direction }, style]}>
-      {children}
-    </View>
+  // In a browser, each render of this view also renders every view below it.
+  return useMemo(
+    () => (
+      <View dir={direction} style={[{ flex: 1 }, Platform.OS !== 'web' && { direction }]}>
+        {children}
+      </View>
+    ),
+    [direction, children],
   );
 }
