@@ -12,15 +12,17 @@
     <link rel="manifest" href="/manifest.webmanifest" />
     <meta name="theme-color" />
     <style>
-      /* `paper` and `accent` of src/ui/tokens.ts */
+      /* `paper`, `wash` and `accent` of src/ui/tokens.ts */
       :root {
         --paper: #f8f2e4;
+        --wash: #ece3cf;
         --accent: #1b5244;
         color-scheme: light;
         background: var(--paper);
       }
       :root[data-scheme='dark'] {
         --paper: #0d0e0c;
+        --wash: #23261f;
         --accent: #8bb8a1;
         color-scheme: dark;
       }
@@ -43,9 +45,9 @@
       :where([lang]) {
         min-width: 0;
       }
-      /* An inactive tab stays mounted behind the active one, where it would still take focus. */
-      [aria-hidden='true'] main {
-        visibility: hidden;
+      /* A covered screen keeps its layout, but takes no focus and no rendering time. */
+      [aria-hidden='true'] :is(main, nav) {
+        content-visibility: hidden;
       }
       html,
       body,
@@ -66,10 +68,19 @@
         width: 100%;
         border: 0;
         background: none;
+      }
+      /* The effects of src/ui/touchable.tsx */
+      [data-press-effect] {
         cursor: pointer;
       }
-      .tap-button:active {
-        background: var(--paper);
+      [data-press-effect='wash']:active {
+        background-color: var(--wash);
+      }
+      [data-press-effect='fade']:active {
+        opacity: 0.8;
+      }
+      [data-press-effect='overlay']:active {
+        background-color: var(--paper);
         opacity: 0.2;
       }
       #announcements {
@@ -111,5 +122,9 @@
     </noscript>
     <div id="root"></div>
     <div id="announcements" role="log" aria-live="polite"></div>
+    <script>
+      // The first use of Intl loads its locale data. Here that overlaps the bundle's download.
+      new Intl.DateTimeFormat();
+    </script>
   </body>
 </html>

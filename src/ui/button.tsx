@@ -4,7 +4,8 @@ import { type Glyph, Icon } from './icon';
 import { Text, type Tone } from './text';
 import { createStyles, useTheme } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from './tokens';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable-props';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
 

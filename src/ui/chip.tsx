@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Text } from './text';
 import { createStyles } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from './tokens';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable-props';
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
   readonly label: string;

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconProps } from './icon';
 import { memoizeControl } from './memoize-control';
 import { MIN_TARGET_SIZE, RADIUS } from './tokens';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable-props';
 
 interface IconButtonProps extends IconProps, Omit<TouchableProps, 'children'> {
   readonly label: string;

@@ -1,19 +1,28 @@
-import type { KeyboardEvent } from 'react';
+import type { KeyboardEvent, ReactElement } from 'react';
 
-// Props that react-native-web forwards to the DOM, and that phones ignore.
+// What react-native-web adds to React Native. Phones ignore these props.
 declare module 'react-native' {
+  export function unstable_createElement(
+    tag: string,
+    props: TextProps,
+    options: { writingDirection: 'ltr' | 'rtl' },
+  ): ReactElement;
+
   interface ViewProps {
     dir?: 'ltr' | 'rtl';
     'aria-current'?: 'page' | 'step' | 'date';
     'aria-pressed'?: boolean;
     'aria-describedby'?: string;
-  }
-  interface PressableProps {
+    dataSet?: Readonly<Record<string, string>>;
+    onClick?: () => void;
     onKeyDown?: (event: KeyboardEvent) => void;
   }
   interface TextProps {
     'aria-level'?: number;
     tabIndex?: 0 | -1;
+  }
+  interface TextStyle {
+    whiteSpace?: 'pre-wrap';
   }
   interface TextInputProps {
     dir?: 'ltr' | 'rtl' | 'auto';

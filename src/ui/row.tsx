@@ -5,7 +5,8 @@ import { type Glyph, Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { PAGE_MARGIN, SPACE } from './tokens';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable-props';
 
 export interface RowProps extends Omit<TouchableProps, 'children'> {
   readonly title: string;

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Text } from './text';
 import { createStyles, type TextLanguage } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from './tokens';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable-props';
 
 export interface Option<Value> {
   readonly value: Value;

@@ -42,6 +42,7 @@ export function TapButton({ label, descriptionId, onPress, testID }: TapButtonPr
     <button
       type="button"
       className="tap-button"
+      data-press-effect="overlay"
       aria-label={label}
       aria-describedby={descriptionId}
       data-testid={testID}

@@ -1,11 +1,7 @@
-import { createContext, type ReactElement, use } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  Platform,
-  StyleSheet,
-} from 'react-native';
+import { createContext, memo, type ReactElement, use } from 'react';
+import { type TextProps as NativeTextProps, Platform, StyleSheet } from 'react-native';
 
+import { InlineElement, ParagraphElement } from './text-element';
 import { createStyles, type TextLanguage, useTheme } from './theme';
 import { TYPE_STYLES, type TextVariant } from './typography';
 
@@ -37,7 +33,7 @@ function getTextAlign(
 }
 
 /** Nested in another Text, it inherits whatever it does not set. Nest only around whole words. */
-export function Text({
+export const Text = memo(function Text({
   variant,
   tone,
   align = 'start',
@@ -53,14 +49,14 @@ export function Text({
 
   if (parentLanguage) {
     const overrides = [variant && typeStyles[variant], tone && toneStyles[tone], style];
-    return <NativeText {...props} lang={language} style={overrides} />;
+    return <InlineElement {...props} lang={language} style={overrides} />;
   }
 
   const paragraph = (
-    <NativeText
+    <ParagraphElement
       maxFontSizeMultiplier={2}
       {...props}
-      // The document has the interface's language, and react-native-web is slow to resolve `lang`.
+      // The document already has the interface's language.
       lang={textLanguage === theme.language ? undefined : textLanguage}
       accessibilityLanguage={textLanguage}
       style={[
@@ -74,7 +70,7 @@ export function Text({
   );
   if (typeof props.children === 'string') return paragraph;
   return <ParentLanguageContext value={textLanguage}>{paragraph}</ParentLanguageContext>;
-}
+});
 
 const useToneStyles = createStyles((colors) => ({
   ink: { color: colors.ink },

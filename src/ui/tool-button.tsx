@@ -5,7 +5,8 @@ import { Icon, type IconProps } from './icon';
 import { memoizeControl } from './memoize-control';
 import { Text } from './text';
 import { RADIUS, SPACE } from './tokens';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable-props';
 
 interface ToolButtonProps
   extends Pick<IconProps, 'icon' | 'isDirectional'>, Omit<TouchableProps, 'children'> {

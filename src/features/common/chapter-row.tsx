@@ -7,7 +7,8 @@ import type { Chapter } from '@/domain/book/book';
 import { Text } from '@/ui/text';
 import { createStyles, useTheme } from '@/ui/theme';
 import { PAGE_MARGIN, SPACE } from '@/ui/tokens';
-import { Touchable, type TouchableProps } from '@/ui/touchable';
+import { Touchable } from '@/ui/touchable';
+import type { TouchableProps } from '@/ui/touchable-props';
 
 import { useLocalization } from './use-localization';
 

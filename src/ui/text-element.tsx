@@ -1,0 +1,1 @@
+export { Text as InlineElement, Text as ParagraphElement } from 'react-native';

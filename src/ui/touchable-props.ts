@@ -1,0 +1,15 @@
+import type { Ref } from 'react';
+import type { View, ViewProps } from 'react-native';
+
+export interface TouchableProps extends ViewProps {
+  readonly onPress: () => void;
+  readonly disabled?: boolean;
+  /**
+   * `wash` tints the background, `fade` suits a control that has a fill of its own, and `overlay`
+   * fades what lies under an empty control.
+   */
+  readonly pressEffect?: 'wash' | 'fade' | 'overlay';
+  /** Whether an arrow key selects the radio button or tab that it focuses. Defaults to true. */
+  readonly selectsOnFocus?: boolean;
+  readonly ref?: Ref<View>;
+}
