@@ -1,7 +1,8 @@
 import tapSound from '@assets/generated/tap.wav';
-import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import type { AudioPlayer } from 'expo-audio';
 
 async function loadPlayer(): Promise<AudioPlayer> {
+  const { createAudioPlayer, setAudioModeAsync } = await import('expo-audio');
   // Until this mode is set, playing stops the audio of other apps.
   await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: false });
   return createAudioPlayer(tapSound, { keepAudioSessionActive: true });

@@ -3,7 +3,7 @@ import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { createObservable } from '@/domain/observable';
 import { useObservable } from '@/features/common/use-observable';
 import { type AppDependencies, Launcher } from '@/services/launcher';
-import { loadFonts } from '@/ui/fonts';
+import { loadAllFonts, loadInitialFonts } from '@/ui/fonts';
 import { runAfterPaint } from '@/ui/run-after-paint';
 
 import { AppearanceProvider } from './appearance-provider';
@@ -22,7 +22,7 @@ export function createApp(
 
   const loadApp = (): Promise<void> => {
     // The book is still readable in the system's fonts.
-    const fontsLoaded = loadFonts().catch(console.error);
+    const fontsLoaded = loadInitialFonts().catch(console.error);
     return Promise.all([launcher.launchApp(), fontsLoaded]).then(
       () => status.set('ready'),
       (error: unknown) => {
@@ -37,7 +37,11 @@ export function createApp(
     const currentStatus = useObservable(status);
     const launch = useObservable(launcher.current);
     useEffect(() => {
-      if (currentStatus === 'ready' && onFirstScreen) return runAfterPaint(onFirstScreen);
+      if (currentStatus !== 'ready') return;
+      return runAfterPaint(() => {
+        loadAllFonts().catch(console.error);
+        onFirstScreen?.();
+      });
     }, [currentStatus]);
     if (currentStatus === 'loading') return null;
     if (launch) return <LaunchedApp launch={launch} routes={routes} onRetry={loadApp} />;

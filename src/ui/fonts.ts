@@ -1,22 +1,10 @@
-import { Amiri_400Regular } from '@expo-google-fonts/amiri/400Regular';
-import { NotoNaskhArabic_400Regular } from '@expo-google-fonts/noto-naskh-arabic/400Regular';
-import { NotoNaskhArabic_600SemiBold } from '@expo-google-fonts/noto-naskh-arabic/600SemiBold';
-import { ScheherazadeNew_400Regular } from '@expo-google-fonts/scheherazade-new/400Regular';
-import { SourceSerif4_400Regular } from '@expo-google-fonts/source-serif-4/400Regular';
-import { SourceSerif4_600SemiBold } from '@expo-google-fonts/source-serif-4/600SemiBold';
 import { loadAsync } from 'expo-font';
 
-const FONT_ASSETS = {
-  notoNaskh: NotoNaskhArabic_400Regular,
-  notoNaskhBold: NotoNaskhArabic_600SemiBold,
-  amiri: Amiri_400Regular,
-  scheherazade: ScheherazadeNew_400Regular,
-  sourceSerif: SourceSerif4_400Regular,
-  sourceSerifBold: SourceSerif4_600SemiBold,
-};
+import { FONT_ASSETS } from './font-assets';
 
-export type FontName = keyof typeof FONT_ASSETS;
-
-export function loadFonts(): Promise<void> {
+export function loadAllFonts(): Promise<void> {
   return loadAsync(FONT_ASSETS);
 }
+
+/** A native text keeps the font that it was first drawn in, so the first screen waits for all. */
+export const loadInitialFonts = loadAllFonts;

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import type { FontName } from './fonts';
+import type { FontName } from './font-assets';
 import type { TextLanguage } from './theme';
 
 export type TextVariant = 'title' | 'heading' | 'body' | 'label' | 'caption';
