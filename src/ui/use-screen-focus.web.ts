@@ -1,7 +1,7 @@
-import { useFocusEffect } from 'expo-router';
 import { type Ref, useCallback, useRef } from 'react';
 
 import { runAfterPaint } from './run-after-paint';
+import { useEffectWhileFocused } from './use-effect-while-focused';
 
 function isFocusLost(): boolean {
   const element = document.activeElement;
@@ -16,7 +16,7 @@ export function useScreenFocus(documentTitle: string): Ref<HTMLElement> {
   const screenRef = useRef<HTMLElement>(null);
   const lastFocusedRef = useRef<HTMLElement>(null);
 
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       const screen = screenRef.current;
       if (!screen) return;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import type { Step } from '@/domain/practice/recitation';
 import { Icon } from '@/ui/icon';
@@ -23,6 +24,7 @@ export function CountButton({ step, onPress }: CountButtonProps): ReactElement {
   return (
     <CountControl
       onTap={onPress}
+      style={styles.control}
       readoutStyle={[styles.button, isComplete && styles.complete]}
       testID={`count-${item.id}`}
     >
@@ -39,10 +41,13 @@ export function CountButton({ step, onPress }: CountButtonProps): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
+  control: { minWidth: 120, minHeight: MIN_TARGET_SIZE },
   button: {
+    // Otherwise a browser lays out the whole chapter again after each tap.
+    ...Platform.select({
+      web: { position: 'absolute', inset: 0, contain: 'size layout' } as const,
+    }),
     flexGrow: 1,
-    minWidth: 120,
-    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

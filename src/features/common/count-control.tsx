@@ -7,6 +7,7 @@ import { TapButton } from '@/ui/tap-button';
 interface CountControlProps {
   readonly onTap: () => void;
   readonly accessibilityHint?: string;
+  readonly style?: StyleProp<ViewStyle>;
   readonly readoutStyle: StyleProp<ViewStyle>;
   readonly testID?: string;
   readonly buttonTestID?: string;
@@ -22,7 +23,7 @@ export function CountControl(props: CountControlProps): ReactElement {
   const { t } = useLingui();
   const readoutId = useId();
   return (
-    <View style={styles.control} testID={props.testID}>
+    <View style={[styles.control, props.style]} testID={props.testID}>
       <View accessible id={readoutId} style={props.readoutStyle}>
         {props.children}
       </View>

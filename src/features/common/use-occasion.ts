@@ -1,9 +1,10 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 
 import type { Item } from '@/domain/book/item';
 import type { Occasion } from '@/domain/book/occasion';
 import { getChapterOccasions } from '@/domain/practice/daily-set';
+import { useEffectWhileFocused } from '@/ui/use-effect-while-focused';
 
 import { useServices } from './services-context';
 
@@ -28,7 +29,7 @@ export function useOccasion(chapterId: number | null, item?: Item): OccasionSele
   );
 
   // A screen left open since the morning must show the evening when the reader comes back to it.
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       let previous = practice.preselectOccasion(chapterId, item);
       return device.subscribeToForeground(() => {

@@ -1,10 +1,11 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+
+import { useEffectWhileFocused } from '@/ui/use-effect-while-focused';
 
 import { useServices } from './services-context';
 
 /** Follows focus instead of mounting, since a screen stays mounted below the next one. */
 export function useScreenAwake(): void {
   const { device } = useServices();
-  useFocusEffect(useCallback(() => device.keepScreenAwake(), [device]));
+  useEffectWhileFocused(useCallback(() => device.keepScreenAwake(), [device]));
 }

@@ -1,10 +1,10 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useLocalization } from '@/features/common/use-localization';
 import { announceMessage } from '@/ui/announce';
+import { useEffectWhileFocused } from '@/ui/use-effect-while-focused';
 
 const DEBOUNCE_MS = 800;
 
@@ -12,7 +12,7 @@ const DEBOUNCE_MS = 800;
 export function useResultAnnouncement(resultCount: number | null): void {
   const { t } = useLingui();
   const { formatNumber } = useLocalization();
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       if (resultCount === null) return;
       const timer = setTimeout(() => {
