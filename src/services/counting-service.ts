@@ -4,6 +4,7 @@ import { getProgress, type Recitation, type Step } from '@/domain/practice/recit
 import { counterSessionsTable, recitationPositionsTable } from '@/storage/reader-tables';
 import type { Store } from '@/storage/store';
 
+import type { PracticeService } from './practice-service';
 import { SittingWriter } from './sitting-writer';
 import type { TapFeedback, TapOutcome } from './tap-feedback';
 import type { TimeService } from './time-service';
@@ -19,6 +20,7 @@ interface TapOptions {
 export class CountingService {
   constructor(
     private readonly store: Store,
+    private readonly practice: PracticeService,
     private readonly time: TimeService,
     private readonly feedback: TapFeedback,
   ) {}
@@ -32,7 +34,7 @@ export class CountingService {
       if (remainingCount <= 0 && stopsAtTarget) return 'ignored';
       const isSetComplete = (): boolean => getProgress(steps, writer.state).isComplete;
       const canCompleteSet = remainingCount === 1 && !isSetComplete();
-      writer.addTaps(step, 1);
+      writer.addTaps(step, 1, this.practice.listAffectedSets(step));
       if (canCompleteSet && isSetComplete()) return 'setCompleted';
       return remainingCount === 1 ? 'itemCompleted' : 'counted';
     });
@@ -42,7 +44,8 @@ export class CountingService {
 
   undoTap(step: Step): Promise<void> {
     return this.writeSittings((writer) => {
-      if (writer.getCount(step) > 0) writer.addTaps(step, -1);
+      if (writer.getCount(step) === 0) return;
+      writer.addTaps(step, -1, this.practice.listAffectedSets(step));
     });
   }
 

@@ -1,16 +1,19 @@
 import type { Item } from '@/domain/book/item';
 import type { Occasion } from '@/domain/book/occasion';
 import { combineObservables, deriveObservable, type Observable } from '@/domain/observable';
+import { createPersonalSet } from '@/domain/personal-set/personal-set';
 import {
   type BookSetId,
   type ChapterView,
   getBookSetId,
+  getChapterOccasions,
   getChapterView,
 } from '@/domain/practice/daily-set';
 import { findDueSet } from '@/domain/practice/due-set';
 import { preselectOccasion, type SittingLookup } from '@/domain/practice/preselection';
 import { createSteps, type Recitation, type Step } from '@/domain/practice/recitation';
 import {
+  isCountShared,
   type ItemSet,
   type PracticeState,
   resolveSitting,
@@ -63,10 +66,7 @@ export class PracticeService {
   }
 
   getPersonalRecitation(items: readonly Item[]): Recitation {
-    // The reader chose each item for every day, so none of them is optional here.
-    const requiredItems = items.map((item) => ({ ...item, role: null }));
-    const set: ItemSet = { items: requiredItems, occasion: 'personal', dailySetId: 'personal' };
-    return { key: 'personal', steps: createSteps(set) };
+    return { key: 'personal', steps: createSteps(createPersonalSet(items)) };
   }
 
   getItemStep(item: Item, occasion: Occasion | null): Step {
@@ -74,6 +74,15 @@ export class PracticeService {
     if (chapterId === null)
       return { item, set: { items: [item], occasion: null, dailySetId: null } };
     return { item, set: this.getChapterSet({ chapterId, occasion }) };
+  }
+
+  /** The sets that a tap on `step` counts towards: every occasion's, for a once-a-day item. */
+  listAffectedSets({ item, set }: Step): ItemSet[] {
+    const { chapterId } = item;
+    if (chapterId === null || !isCountShared(item, set)) return [set];
+    return getChapterOccasions(chapterId).map((occasion) =>
+      this.getChapterSet({ chapterId, occasion }),
+    );
   }
 
   /** The steps of one set share its sitting, which is therefore resolved once for each change. */

@@ -64,10 +64,10 @@ export class Services {
     this.search = new SearchService(this.library);
     this.settings = new SettingsService(store, ports.device);
     this.time = new TimeService(store, ports);
-    const tapFeedback = new TapFeedback(ports.feedback, this.settings);
-    this.counting = new CountingService(store, this.time, tapFeedback);
-    this.freeCounter = new FreeCounterService(store, this.time, tapFeedback);
     this.practice = new PracticeService(store, this.library, this.time);
+    const tapFeedback = new TapFeedback(ports.feedback, this.settings);
+    this.counting = new CountingService(store, this.practice, this.time, tapFeedback);
+    this.freeCounter = new FreeCounterService(store, this.time, tapFeedback);
     this.recitationPositions = new RecitationPositionService(store, this.practice);
     this.prayer = new PrayerService(store, ports);
     this.record = new RecordService(store);
@@ -75,7 +75,7 @@ export class Services {
     this.reminders = new RemindersService(store, ports, this.reminderSync);
     this.customItems = new CustomItemsService(store, ports.clock, this.library);
     this.favourites = new FavouritesService(store, ports.clock, this.library);
-    this.personalSet = new PersonalSetService(store, this.library);
+    this.personalSet = new PersonalSetService(store, this.library, this.time);
   }
 
   /** Starts background work. Called once the first screen has been painted. */

@@ -1,8 +1,15 @@
 import { getSessionKey, updateSession } from '@/domain/counting/counter-session';
 import type { Moment } from '@/domain/practice/day-schedule';
-import { addTaps, recordSetStatus } from '@/domain/practice/practice-record';
+import { addTaps, recordSetStatus, type SetStatus } from '@/domain/practice/practice-record';
 import type { Step } from '@/domain/practice/recitation';
-import { getCounterIdentity, type PracticeState, resolveSitting } from '@/domain/practice/sitting';
+import {
+  getCounterIdentity,
+  type ItemSet,
+  type PracticeState,
+  readSitting,
+  resolveSitting,
+} from '@/domain/practice/sitting';
+import type { DayKey } from '@/domain/time/day-key';
 import { counterSessionsTable } from '@/storage/reader-tables';
 import type { Transaction } from '@/storage/transaction';
 
@@ -42,20 +49,27 @@ export class SittingWriter {
     );
   }
 
-  /** Adds `delta` taps to the step's count and to the practice record. */
-  addTaps(step: Step, delta: number): void {
-    const { set } = step;
-    const { day, status, counts } = resolveSitting(set, this.state);
+  /** Adds `delta` taps to the step's count, and records them for each of `affectedSets`. */
+  addTaps(step: Step, delta: number, affectedSets: readonly ItemSet[]): void {
+    const { day, counts } = resolveSitting(step.set, this.state);
+    const previousStatuses = new Map(
+      affectedSets.map((set) => [set, readSitting(set, day, this.state).status]),
+    );
     this.setCount(step, (counts.get(step.item.id) ?? 0) + delta);
 
     updatePracticeDay(this.transaction, this.state.moment.schedule.day, (record) =>
       addTaps(record, delta),
     );
+    previousStatuses.forEach((status, set) => this.recordStatusChange(set, day, status));
+  }
+
+  /** Updates the practice record if the set's status on `day` is no longer `previousStatus`. */
+  recordStatusChange(set: ItemSet, day: DayKey, previousStatus: SetStatus | null): void {
     const { dailySetId } = set;
-    if (dailySetId === null) return;
-    const transition = { from: status, to: resolveSitting(set, this.state).status };
+    const { status } = readSitting(set, day, this.state);
+    if (dailySetId === null || status === previousStatus) return;
     updatePracticeDay(this.transaction, day, (record) =>
-      recordSetStatus(record, dailySetId, transition),
+      recordSetStatus(record, dailySetId, { from: previousStatus, to: status }),
     );
   }
 }

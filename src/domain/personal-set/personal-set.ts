@@ -1,3 +1,6 @@
+import type { Item } from '@/domain/book/item';
+import type { ItemSet } from '@/domain/practice/sitting';
+
 /** One item of "My daily set", with the reader's own position and count. */
 export interface PersonalSetEntry {
   readonly itemId: number;
@@ -27,4 +30,10 @@ export function reinsertEntry(
 ): PersonalSetEntry[] {
   const index = entries.filter(({ position }) => position < entry.position).length;
   return insertEntry(entries, entry, index);
+}
+
+export function createPersonalSet(items: readonly Item[]): ItemSet {
+  // The reader chose each item for every day, so none of them is optional here.
+  const requiredItems = items.map((item) => ({ ...item, role: null }));
+  return { items: requiredItems, occasion: 'personal', dailySetId: 'personal' };
 }

@@ -36,12 +36,15 @@ export interface Sitting {
   readonly isRenewal: boolean;
 }
 
-export function getCounterIdentity(item: Item, set: ItemSet, day: DayKey): CounterIdentity {
-  const isShared = item.isOncePerDay && set.occasion !== 'personal';
-  return { itemId: item.id, day, occasion: isShared ? null : set.occasion };
+export function isCountShared(item: Item, set: ItemSet): boolean {
+  return item.isOncePerDay && set.occasion !== 'personal';
 }
 
-function readSitting(set: ItemSet, day: DayKey, { sessions }: PracticeState): Sitting {
+export function getCounterIdentity(item: Item, set: ItemSet, day: DayKey): CounterIdentity {
+  return { itemId: item.id, day, occasion: isCountShared(item, set) ? null : set.occasion };
+}
+
+export function readSitting(set: ItemSet, day: DayKey, { sessions }: PracticeState): Sitting {
   const counts = new Map<number, number>();
   let lastTapAt: number | null = null;
   let hasBegun = false;

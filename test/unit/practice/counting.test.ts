@@ -149,6 +149,24 @@ describe('the practice record', () => {
     expect(harness.getRecordedDay()).toEqual({ tapCount: 7, sets: { morning: 'begun' } });
   });
 
+  describe('with only entry 96 left of the morning', () => {
+    beforeEach(async () => {
+      await harness.completeSet(27, 'morning');
+      await harness.services.counting.undoTap(harness.getStep(961, 'morning'));
+      await harness.tapItem(961, 1, 'evening');
+    });
+
+    test('completes the morning when the entry is finished in the evening view', () => {
+      expect(harness.getRecordedDay()!.sets).toEqual({ morning: 'completed' });
+    });
+
+    test('reopens the morning when that tap is taken back', async () => {
+      await harness.services.counting.undoTap(harness.getStep(961, 'evening'));
+
+      expect(harness.getRecordedDay()!.sets).toEqual({ morning: 'begun' });
+    });
+  });
+
   test('forgets a tap that was taken back', async () => {
     await harness.tapItem(911);
 

@@ -53,7 +53,8 @@ function createCounter(settings: typeof LONDON | null) {
   const createWriter = (now: number, timeZone: string) =>
     new SittingWriter(transaction, createMoment(now, timeZone, settings));
   return {
-    addTap: (now: number, timeZone: string) => createWriter(now, timeZone).addTaps(STEP, 1),
+    addTap: (now: number, timeZone: string) =>
+      createWriter(now, timeZone).addTaps(STEP, 1, [STEP.set]),
     getCount: (now: number, timeZone: string) => createWriter(now, timeZone).getCount(STEP),
   };
 }
