@@ -7,6 +7,8 @@ import { UnexpectedFailure } from './unexpected-failure';
 interface ErrorBoundaryProps {
   /** Omitted around the router itself, which cannot navigate once it has failed. */
   readonly onOpenIndex?: () => void;
+  /** For content that the reader would not miss: a failure then shows nothing. */
+  readonly isSilent?: boolean;
   readonly children: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   override render(): ReactNode {
     if (!this.state.hasFailed) return this.props.children;
+    if (this.props.isSilent) return null;
     return (
       <UnexpectedFailure
         onRetry={() => this.setState({ hasFailed: false })}

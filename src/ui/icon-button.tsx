@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconProps } from './icon';
-import { memoizeControl } from './memoize-control';
 import { MIN_TARGET_SIZE, RADIUS } from './tokens';
 import { Touchable } from './touchable';
 import type { TouchableProps } from './touchable-props';
@@ -11,7 +10,7 @@ interface IconButtonProps extends IconProps, Omit<TouchableProps, 'children'> {
   readonly label: string;
 }
 
-export const IconButton = memoizeControl(function IconButton({
+export function IconButton({
   label,
   icon,
   tone,
@@ -26,7 +25,7 @@ export const IconButton = memoizeControl(function IconButton({
       <Icon icon={icon} tone={tone} size={size} isFilled={isFilled} isDirectional={isDirectional} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

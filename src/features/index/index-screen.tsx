@@ -11,7 +11,6 @@ import { IconButton } from '@/ui/icon-button';
 import { SearchField } from '@/ui/search-field';
 import { COLUMN_STYLE, PAGE_MARGIN, SPACE } from '@/ui/tokens';
 
-import { CardWarmUp } from './card-warm-up';
 import { CounterButton } from './counter-button';
 import { IndexLists } from './index-lists';
 
@@ -56,7 +55,6 @@ export function IndexScreen(): ReactElement {
     <Screen kind="tab" title={t(APP_NAME)} actions={actions}>
       <SearchableIndex />
       <AdBanner />
-      <CardWarmUp />
     </Screen>
   );
 }
