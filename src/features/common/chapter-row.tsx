@@ -20,7 +20,7 @@ interface ChapterRowProps extends TouchableProps {
   readonly title: ReactNode;
 }
 
-/** A line of the table of contents. `children` go below the title. */
+/** A line of the table of contents. `children` are texts, which flow below the title. */
 export function ChapterRow({ chapter, title, children, ...props }: ChapterRowProps): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
@@ -40,7 +40,9 @@ export function ChapterRow({ chapter, title, children, ...props }: ChapterRowPro
         </Text>
       )}
       {hasLargeText && <Text style={styles.fullLine}>{title}</Text>}
-      {children && <View style={hasLargeText ? styles.fullLine : styles.details}>{children}</View>}
+      {children && (
+        <View style={[styles.details, !hasLargeText && styles.indented]}>{children}</View>
+      )}
     </Touchable>
   );
 }
@@ -61,5 +63,12 @@ const useStyles = createStyles((colors) => ({
   title: { flex: 1 },
   itemCount: { minWidth: 56 },
   fullLine: { width: '100%' },
-  details: { width: '100%', paddingStart: NUMBER_WIDTH + SPACE.sm },
+  details: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.xs,
+  },
+  indented: { paddingStart: NUMBER_WIDTH + SPACE.sm },
 }));

@@ -1,15 +1,14 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import type { TextStyle } from 'react-native';
 
 import { areResultsEqual, type SearchResult } from '@/domain/search/search-result';
 import { createSnippet } from '@/domain/search/snippet';
 import { detectLanguage } from '@/domain/text/script';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
-import { SPACE } from '@/ui/tokens';
 
 import { ChapterRow } from './chapter-row';
 import { useServices } from './services-context';
@@ -31,20 +30,17 @@ interface SearchResultRowProps {
   readonly testID?: string;
 }
 
-function Snippet({ result }: { readonly result: SearchResult }): ReactNode {
-  const styles = useStyles();
-  return createSnippet(result).map(({ text, isMatch }, index) => (
-    <Fragment key={index}>
-      {index > 0 && ' '}
-      {isMatch ? (
-        <Text tone="accent" style={styles.match} testID="search-match">
-          {text}
-        </Text>
-      ) : (
-        text
-      )}
-    </Fragment>
-  ));
+function renderSnippet(result: SearchResult, matchStyle: TextStyle): ReactNode[] {
+  return createSnippet(result).flatMap(({ text, isMatch }, index) => [
+    index > 0 && ' ',
+    isMatch ? (
+      <Text key={index} tone="accent" style={matchStyle} testID="search-match">
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
+  ]);
 }
 
 // Most keystrokes only extend a word, and yield new but equal results.
@@ -70,8 +66,32 @@ export const SearchResultRow = memo(function SearchResultRow({
   const item = result.itemId === null ? undefined : library.getItem(result.itemId);
   const title = chapter ? getChapterTitle(chapter) : item?.name?.[language];
   const isTitleMatch = result.text === title;
-  const snippet = <Snippet result={result} />;
+  const snippet = renderSnippet(result, styles.match);
   const customItemLabel = t`My supplication`;
+  const isTitledCustomItem = !chapter && title !== undefined;
+  const details = (
+    <>
+      {isTitledCustomItem && (
+        <Text variant="caption" tone="muted" style={styles.fullLine}>
+          {customItemLabel}
+        </Text>
+      )}
+      {!isTitleMatch && (
+        <Text variant="caption" tone="muted">
+          {t(REASONS[result.field])}
+        </Text>
+      )}
+      {!isTitleMatch && result.field !== 'number' && (
+        <Text
+          variant="caption"
+          language={detectLanguage(result.text, language)}
+          style={styles.snippet}
+        >
+          {snippet}
+        </Text>
+      )}
+    </>
+  );
   return (
     <ChapterRow
       chapter={chapter}
@@ -79,38 +99,13 @@ export const SearchResultRow = memo(function SearchResultRow({
       onPress={() => onSelect(result)}
       testID={testID}
     >
-      {!chapter && title !== undefined && (
-        <Text variant="caption" tone="muted">
-          {customItemLabel}
-        </Text>
-      )}
-      {!isTitleMatch && (
-        <View style={styles.explanation}>
-          <Text variant="caption" tone="muted">
-            {t(REASONS[result.field])}
-          </Text>
-          {result.field !== 'number' && (
-            <Text
-              variant="caption"
-              language={detectLanguage(result.text, language)}
-              style={styles.snippet}
-            >
-              {snippet}
-            </Text>
-          )}
-        </View>
-      )}
+      {(isTitledCustomItem || !isTitleMatch) && details}
     </ChapterRow>
   );
 }, arePropsEqual);
 
 const useStyles = createStyles((colors) => ({
-  explanation: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACE.xs,
-  },
+  fullLine: { width: '100%' },
   snippet: { flexGrow: 1, flexShrink: 1 },
   match: { backgroundColor: colors.accentWash },
 }));

@@ -27,7 +27,9 @@ export const IndexLists = memo(function IndexLists({
   return (
     <>
       {!(hasQuery && areResultsPainted) && (
-        <TableOfContents topic={topic} onTopicChange={setTopic} />
+        <View aria-hidden={hasQuery} collapsable={false} style={styles.contents}>
+          <TableOfContents topic={topic} onTopicChange={setTopic} />
+        </View>
       )}
       {hasQuery && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>
@@ -39,5 +41,6 @@ export const IndexLists = memo(function IndexLists({
 });
 
 const useStyles = createStyles((colors) => ({
+  contents: { flex: 1 },
   cover: { backgroundColor: colors.paper },
 }));
