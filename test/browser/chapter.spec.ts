@@ -23,19 +23,30 @@ test('a card shows the words, the count, the source, the virtue and the meaning'
   }
 });
 
-for (const [description, itemId] of [
-  ['the last item, below two whole surahs', 1111],
-  ['an evening item in the morning', 971],
+for (const [description, itemId, firstItemId] of [
+  ['the last item, below two whole surahs', 1111, 991],
+  ['an evening item in the morning', 971, 751],
 ] as const) {
-  test(`a link lands on ${description}`, async ({ app, page }) => {
-    await app.open(`/chapter/${getBookItem(itemId).chapterId}?item=${itemId}`);
+  // Not every browser has scroll anchoring of its own.
+  for (const overflowAnchor of ['auto', 'none']) {
+    test(`a link lands on ${description}, with overflow-anchor: ${overflowAnchor}`, async ({
+      app,
+      page,
+    }) => {
+      await page.addInitScript((value) => {
+        const sheet = new CSSStyleSheet();
+        sheet.insertRule(`* { overflow-anchor: ${value} }`);
+        document.adoptedStyleSheets = [sheet];
+      }, overflowAnchor);
 
-    await expect(async () => {
+      await app.open(`/chapter/${getBookItem(itemId).chapterId}?item=${itemId}`);
+      await page.getByTestId(`item-${firstItemId}`).waitFor();
+
       const { y } = (await page.getByTestId(`item-${itemId}`).boundingBox())!;
       expect(y).toBeGreaterThan(50);
       expect(y).toBeLessThan(160);
-    }).toPass({ timeout: 10_000 });
-  });
+    });
+  }
 }
 
 test('chapter 27 switches between its morning and evening items', async ({ app, page }) => {

@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { PALETTES } from '@/ui/tokens';
+
 import { book } from '../support/book';
 import { expect, test } from '../support/browser-test';
 import { addCustomItem, expectRowIds } from '../support/collection-steps';
+import { convertToRgb } from '../support/colors';
 
 const CHAPTER_IDS = book.chapters.map(({ id }) => id);
 
@@ -14,6 +17,17 @@ function getRows(page: Page) {
 async function waitForFullIndex(page: Page) {
   await page.getByTestId('search-input').fill('zzzz');
   await page.getByRole('heading', { name: 'No results' }).waitFor();
+}
+
+/** Results are mounted only as the list is scrolled. */
+async function scrollToRow(page: Page, index: number) {
+  await expect(async () => {
+    await getRows(page)
+      .last()
+      .evaluate((row) => row.scrollIntoView());
+    expect(await getRows(page).count()).toBeGreaterThan(index);
+  }).toPass({ intervals: [100], timeout: 10_000 });
+  await getRows(page).nth(index).scrollIntoViewIfNeeded();
 }
 
 test.beforeEach(({ app }) => app.open());
@@ -50,12 +64,42 @@ test('typing keeps every letter and the focus, from the list to "No results"', a
 test('typing on in scrolled results returns to the top and keeps the focus', async ({ page }) => {
   await waitForFullIndex(page);
   await page.getByTestId('search-input').fill('praye');
-  await getRows(page).nth(12).scrollIntoViewIfNeeded();
+  await scrollToRow(page, 12);
   await expect(getRows(page).first()).not.toBeInViewport();
 
   await page.keyboard.type('r');
   await expect(getRows(page).first()).toBeInViewport();
   await expect(page.getByTestId('search-input')).toBeFocused();
+});
+
+test('results fill the screen before any scroll', async ({ page }) => {
+  await waitForFullIndex(page);
+
+  await page.getByTestId('search-input').fill('when');
+
+  const lastRow = (await getRows(page).last().boundingBox())!;
+  const tabBar = (await page.getByRole('tablist').boundingBox())!;
+  expect(lastRow.y + lastRow.height).toBeGreaterThanOrEqual(tabBar.y);
+});
+
+test('scrolling reaches every result', async ({ page }) => {
+  await waitForFullIndex(page);
+  await page.getByTestId('search-input').fill('allah');
+  const announcement = page.getByRole('log').getByText(/^[1-9]\d+ results$/);
+  const resultCount = parseInt((await announcement.textContent())!);
+
+  await scrollToRow(page, resultCount - 1);
+
+  await expect(getRows(page)).toHaveCount(resultCount);
+});
+
+test('a pressed row is tinted', async ({ page }) => {
+  const row = page.getByTestId('chapter-1');
+  await row.hover();
+
+  await page.mouse.down();
+
+  await expect(row).toHaveCSS('background-color', convertToRgb(PALETTES.light.wash));
 });
 
 test('a result shows why it matched, with whole words highlighted', async ({ page }) => {
@@ -83,8 +127,8 @@ for (const query of ['', 'prayer']) {
     const input = page.getByTestId('search-input');
     await waitForFullIndex(page);
     await input.fill(query);
+    await scrollToRow(page, 14);
     const row = page.getByTestId((await getRows(page).nth(14).getAttribute('data-testid'))!);
-    await row.scrollIntoViewIfNeeded();
     const expectedBox = await row.boundingBox();
 
     await row.click();

@@ -3,10 +3,7 @@ import type { Page } from '@playwright/test';
 import { PALETTES } from '@/ui/tokens';
 
 import { expect, test } from '../support/browser-test';
-
-function convertToRgb(hexColor: string) {
-  return `rgb(${[...Buffer.from(hexColor.slice(1), 'hex')].join(', ')})`;
-}
+import { convertToRgb } from '../support/colors';
 
 async function openWithoutBundle(page: Page) {
   await page.route('**/*.js', (route) => route.fulfill({ contentType: 'text/javascript' }));
