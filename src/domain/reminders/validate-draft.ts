@@ -21,9 +21,11 @@ export type DraftValidation =
   | { readonly isValid: true; readonly input: ReminderInput }
   | { readonly isValid: false; readonly invalidFields: readonly DraftField[] };
 
-/** arktype builds a type at its first call, which would otherwise delay the first save. */
+/** arktype parses a type at its first call and compiles it at the second, delaying a save. */
 export function warmUpDraftValidation(): void {
-  Fields({ label: 'Label', minuteOfDay: 0, offsetMinutes: 0, days: [1] });
+  const fields = { label: 'Label', minuteOfDay: 0, offsetMinutes: 0, days: [1] };
+  Fields(fields);
+  Fields(fields);
 }
 
 export function validateDraft(draft: ReminderDraft, moment: Moment): DraftValidation {

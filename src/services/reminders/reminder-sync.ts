@@ -61,7 +61,9 @@ export class ReminderSync {
   sync(): Promise<void> {
     if (this.isRunQueued) return this.lastRun;
     this.isRunQueued = true;
-    this.lastRun = this.lastRun.then(() => {
+    this.lastRun = this.lastRun.then(async () => {
+      // Planning is slow, so the tap or edit that caused it is shown first.
+      await new Promise((resolve) => setTimeout(resolve, 0));
       this.isRunQueued = false;
       return this.runSync().catch(console.error);
     });
