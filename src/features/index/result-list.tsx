@@ -4,6 +4,7 @@ import { Keyboard, Platform, type ScrollView, useWindowDimensions, View } from '
 
 import type { SearchResult } from '@/domain/search/search-result';
 import { SearchResultRow } from '@/features/common/search-result-row';
+import { useLocalization } from '@/features/common/use-localization';
 import { Page } from '@/ui/page';
 
 import { countRowsToFill, MIN_ROW_HEIGHT } from './row-estimates';
@@ -36,11 +37,12 @@ interface ResultListProps {
  * each keystroke, and fill the screen over several frames.
  */
 export function ResultList({ query, results }: ResultListProps): ReactElement {
+  const { language } = useLocalization();
   const pageRef = useRef<ScrollView>(null);
   const isScrolled = useRef(false);
   const [screenCount, setScreenCount] = useState(1);
   const screenHeight = Math.max(useWindowDimensions().height - MIN_CHROME_HEIGHT, MIN_ROW_HEIGHT);
-  const rowCount = countRowsToFill(results, screenCount * screenHeight);
+  const rowCount = countRowsToFill(results, screenCount * screenHeight, language);
 
   useEffect(() => {
     if (isScrolled.current) pageRef.current?.scrollTo({ y: 0, animated: false });
