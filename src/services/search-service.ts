@@ -1,13 +1,15 @@
 import { createObservable, type Unsubscribe, type WritableObservable } from '@/domain/observable';
 import { SearchEngine } from '@/domain/search/search-engine';
 import type { SearchResult } from '@/domain/search/search-result';
+import { createSnippet } from '@/domain/search/snippet';
 
 import type { LibraryService } from './library-service';
 
 /** The longest that indexing may delay a tap or a keystroke. */
 const SLICE_MS = 8;
 const SLICES_PER_SNAPSHOT = 20;
-const WARM_UP_QUERY = 'morning الصباح';
+/** A first letter and a whole word, in each script. */
+const WARM_UP_QUERIES = ['m', 'morning', 'ص', 'الصباح'];
 
 export interface SearchSnapshot {
   /** While false, an empty answer does not mean that nothing matches. */
@@ -76,8 +78,8 @@ export class SearchService {
       this.scheduleSlice();
       return;
     }
-    // Loads and compiles the query code ahead of the first keystroke.
-    engine.search(WARM_UP_QUERY);
+    // Loads and compiles the query and snippet code ahead of the first keystroke.
+    WARM_UP_QUERIES.flatMap((query) => engine.search(query).slice(0, 5)).forEach(createSnippet);
     this.snapshot.set(this.createSnapshot(true));
   }
 }

@@ -11,6 +11,7 @@ import { countRowsToFill, MIN_ROW_HEIGHT } from './row-estimates';
 
 /** The top bar, the search field and the tab bar. */
 const MIN_CHROME_HEIGHT = 160;
+const STEP_HEIGHT = 800;
 
 function getRowTestId({ chapterId, itemId }: SearchResult): string {
   return chapterId === null ? `custom-result-${itemId}` : `chapter-${chapterId}`;
@@ -40,9 +41,11 @@ export function ResultList({ query, results }: ResultListProps): ReactElement {
   const { language } = useLocalization();
   const pageRef = useRef<ScrollView>(null);
   const isScrolled = useRef(false);
-  const [screenCount, setScreenCount] = useState(1);
-  const screenHeight = Math.max(useWindowDimensions().height - MIN_CHROME_HEIGHT, MIN_ROW_HEIGHT);
-  const rowCount = countRowsToFill(results, screenCount * screenHeight, language);
+  const windowHeight = useWindowDimensions().height;
+  // Measured, because an open keyboard halves it.
+  const [viewportHeight, setViewportHeight] = useState(windowHeight - MIN_CHROME_HEIGHT);
+  const [extraHeight, setExtraHeight] = useState(0);
+  const rowCount = countRowsToFill(results, viewportHeight + extraHeight, language);
 
   useEffect(() => {
     if (isScrolled.current) pageRef.current?.scrollTo({ y: 0, animated: false });
@@ -50,13 +53,14 @@ export function ResultList({ query, results }: ResultListProps): ReactElement {
 
   const handleScroll = (offset: number): void => {
     isScrolled.current = offset > 0;
-    // Stays at least one screen ahead of the scroll.
-    setScreenCount(offset > 0 ? Math.ceil(offset / screenHeight) + 2 : 1);
+    // Stays at least one step ahead of the scroll.
+    setExtraHeight(offset > 0 ? (Math.ceil(offset / STEP_HEIGHT) + 1) * STEP_HEIGHT : 0);
   };
 
   return (
     <Page
       ref={pageRef}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       scrollEventThrottle={50}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
       // react-native-web would blur the field on any scroll, including the one above.
