@@ -22,8 +22,10 @@ export class RecitationPositionService {
   }
 
   /** An `index` past the last step clears the position. */
-  saveIndex({ key, steps }: Recitation, index: number): Promise<void> {
-    return this.store.write((transaction) => {
+  async saveIndex({ key, steps }: Recitation, index: number): Promise<void> {
+    // Turning a page is only reading, which the reader can do without a database.
+    if (!this.store.isOpen()) return;
+    await this.store.write((transaction) => {
       const step = steps[index];
       if (!step) return transaction.remove(recitationPositionsTable, key);
       const state = this.practice.state.get();

@@ -161,6 +161,13 @@ describe.each(ADAPTERS)('on $adapter', ({ openDatabase }) => {
       await expect(services.favourites.addFavourite(751)).rejects.toThrow('not open');
     });
 
+    test('lets a recitation move to its next step', async () => {
+      const { services } = await startWithFailedOpen();
+      const recitation = services.practice.getChapterRecitation({ chapterId: 1, occasion: null });
+
+      await expect(services.recitationPositions.saveIndex(recitation, 1)).resolves.toBeUndefined();
+    });
+
     test('has its rows after a successful retry', async () => {
       const { launcher } = await startWithFailedOpen();
 
