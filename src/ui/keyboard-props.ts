@@ -25,9 +25,11 @@ function findNextOption(option: Element, key: string): HTMLElement | undefined {
 }
 
 /** The keyboard behaviour of a control's role. react-native-web supplies it only for buttons. */
-export function getKeyboardProps(props: TouchableProps): ViewProps | null {
+export function getKeyboardProps(props: TouchableProps): ViewProps {
   const { role = 'button', disabled, selectsOnFocus = true, onPress } = props;
-  if (role === 'button' || disabled) return null;
+  if (disabled) return { tabIndex: -1 };
+  // Safari skips a button that has no explicit tabindex.
+  if (role === 'button') return { tabIndex: props.tabIndex ?? 0 };
 
   const handleKeyDown = (event: KeyboardEvent): void => {
     if (event.altKey || event.ctrlKey || event.metaKey) return;

@@ -16,7 +16,8 @@ export class ScrollAnchor extends Component<ScrollAnchorProps> {
 
   override componentDidUpdate(_props: unknown, _state: unknown, previousTop: number): void {
     const page = this.props.pageRef.current?.getScrollableNode() as HTMLElement | undefined;
-    page?.scrollBy(0, this.measureTop() - previousTop);
+    const shift = this.measureTop() - previousTop;
+    if (shift !== 0) page?.scrollBy(0, shift);
   }
 
   override render(): ReactElement {

@@ -25,6 +25,14 @@ test('a new record says what will appear in it', async ({ app, page }) => {
   await expect(app.getButton('Previous month')).toBeDisabled();
 });
 
+test('Tab skips the days that are still to come', async ({ app, page }) => {
+  await app.open('/record');
+
+  await page.getByTestId('day-2027-01-08').press('Tab');
+
+  await expect(page.getByRole('radiogroup').locator(':focus')).toHaveCount(0);
+});
+
 test('a finished set appears with today’s count', async ({ app, page }) => {
   await countItems(app, WAKING_ITEMS);
   await app.open('/record');
