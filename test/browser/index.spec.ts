@@ -148,6 +148,21 @@ test('the browser’s own Back keeps the query', async ({ app, page }) => {
   await expect(page.getByRole('searchbox')).toHaveValue('travel');
 });
 
+test('a change of theme reaches the hidden Index, which keeps its scroll position', async ({
+  page,
+}) => {
+  const title = page.getByTestId('chapter-60').getByText(book.chapters[59]!.titleEn);
+  await title.scrollIntoViewIfNeeded();
+  const expectedBox = await title.boundingBox();
+
+  await page.getByTestId('tab-settings').click();
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByTestId('tab-index').click();
+
+  await expect(title).toHaveCSS('color', convertToRgb(PALETTES.dark.ink));
+  expect(await title.boundingBox()).toEqual(expectedBox);
+});
+
 test('the free counter is one tap away', async ({ app, page }) => {
   await app.getButton('Counter').click();
   await expect(page.getByTestId('count-pad')).toBeVisible();
