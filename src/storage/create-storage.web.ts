@@ -16,8 +16,6 @@ export function createStorage(): Storage {
 
     // The book needs no journal: an interrupted save is repeated from the asset at the next start.
     async openBookDatabase() {
-      // A first visit will find the tables empty. If this early load fails, `loadBook` repeats it.
-      if (!navigator.serviceWorker?.controller) void Promise.allSettled([bookAsset.load()]);
       const { memory, save } = await openIndexedDb(BOOK_DATABASE);
       return {
         getRows: (table) => memory.getRows(table),
