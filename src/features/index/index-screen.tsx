@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Topic } from '@/domain/book/book';
 import { AdBanner } from '@/features/common/ad-banner';
 import { APP_NAME } from '@/features/common/names';
 import { Screen } from '@/features/common/screen';
@@ -12,13 +13,16 @@ import { SearchField } from '@/ui/search-field';
 import { COLUMN_STYLE, PAGE_MARGIN, SPACE } from '@/ui/tokens';
 
 import { CounterButton } from './counter-button';
-import { IndexLists } from './index-lists';
+import { SearchResults } from './search-results';
+import { TableOfContents } from './table-of-contents';
 
 // Holds the query below the Screen, so that a keystroke does not render the top bar again.
 function SearchableIndex(): ReactElement {
   const { t } = useLingui();
   const { search } = useServices();
   const [query, setQuery] = useState('');
+  const [topic, setTopic] = useState<Topic | null>(null);
+  const trimmedQuery = query.trim();
   const clearQuery = useCallback(() => setQuery(''), []);
   return (
     <>
@@ -31,9 +35,11 @@ function SearchableIndex(): ReactElement {
           testID="search-input"
         />
       </View>
-      <View style={styles.list}>
-        <IndexLists query={query.trim()} onClear={clearQuery} />
-      </View>
+      {trimmedQuery === '' ? (
+        <TableOfContents topic={topic} onTopicChange={setTopic} />
+      ) : (
+        <SearchResults query={trimmedQuery} onClear={clearQuery} />
+      )}
     </>
   );
 }
@@ -61,5 +67,4 @@ export function IndexScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   field: { ...COLUMN_STYLE, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACE.sm },
-  list: { flex: 1 },
 });
