@@ -62,16 +62,27 @@
       #root {
         display: flex;
       }
+      /* For src/ui/touchable.web.tsx: a View's defaults, which any other style overrides. */
+      :where([data-press-effect]) {
+        position: relative;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        box-sizing: border-box;
+        min-width: 0;
+        min-height: 0;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+        cursor: pointer;
+      }
       .tap-button {
         position: absolute;
         inset: 0;
         width: 100%;
-        border: 0;
-        background: none;
-      }
-      /* The effects of src/ui/touchable.tsx */
-      [data-press-effect] {
-        cursor: pointer;
       }
       [data-press-effect='wash']:active {
         background-color: var(--wash);

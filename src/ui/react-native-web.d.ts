@@ -4,7 +4,7 @@ import type { KeyboardEvent, ReactElement } from 'react';
 declare module 'react-native' {
   export function unstable_createElement(
     tag: string,
-    props: TextProps,
+    props: TextProps | ViewProps,
     options: { writingDirection: 'ltr' | 'rtl' },
   ): ReactElement;
 

@@ -1,7 +1,6 @@
-import type { Ref } from 'react';
-import type { View, ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 
-export interface TouchableProps extends ViewProps {
+export interface TouchableProps extends Omit<ViewProps, `on${string}`> {
   readonly onPress: () => void;
   readonly disabled?: boolean;
   /**
@@ -11,5 +10,4 @@ export interface TouchableProps extends ViewProps {
   readonly pressEffect?: 'wash' | 'fade' | 'overlay';
   /** Whether an arrow key selects the radio button or tab that it focuses. Defaults to true. */
   readonly selectsOnFocus?: boolean;
-  readonly ref?: Ref<View>;
 }

@@ -1,26 +1,27 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { createDomElement } from './create-dom-element';
 import { getKeyboardProps } from './keyboard-props';
+import { useTheme } from './theme';
 import type { TouchableProps } from './touchable-props';
 
 /**
- * The browser tracks the pressed state, which public/index.html styles. Pressable would add a
- * responder and hover listeners to every control, and render it again on each press and focus.
+ * The browser tracks the pressed state, where Pressable would render again on each press and focus.
+ * The base and pressed styles are in public/index.html.
  */
 export function Touchable(props: TouchableProps): ReactElement {
-  const { role = 'button', pressEffect = 'wash', disabled, style, onPress } = props;
-  return (
-    <View
-      {...props}
-      {...getKeyboardProps(props)}
-      role={role}
-      aria-disabled={disabled}
-      dataSet={disabled ? undefined : { pressEffect }}
-      onClick={disabled ? undefined : () => onPress()}
-      style={disabled ? [style, styles.disabled] : style}
-    />
-  );
+  const { pressEffect = 'wash', disabled, selectsOnFocus, style, onPress, ...viewProps } = props;
+  const domProps = {
+    ...viewProps,
+    ...getKeyboardProps(props),
+    role: props.role ?? 'button',
+    'aria-disabled': disabled,
+    dataSet: { pressEffect: disabled ? 'none' : pressEffect },
+    onClick: disabled ? undefined : () => onPress(),
+    style: [style, disabled && styles.disabled],
+  };
+  return createDomElement('div', domProps, useTheme().isRtl);
 }
 
-const styles = StyleSheet.create({ disabled: { opacity: 0.4 } });
+const styles = StyleSheet.create({ disabled: { opacity: 0.4, cursor: 'auto' } });
