@@ -8,7 +8,6 @@ const moduleNameMapper = {
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
-  '@formatjs',
   'arktype',
   'standard-navigation',
 ];

@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which Lingui's plurals need, nor the Intl.Locale that it uses.
-import '@formatjs/intl-locale/polyfill-force.js';
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/ar.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+// Hermes has no Intl.PluralRules, which Lingui's plurals need. FormatJS's polyfill would also need
+// Intl.Locale, whose tables are evaluated before the first screen.
+import 'intl-pluralrules';
