@@ -13,8 +13,6 @@ declare module 'react-native' {
     'aria-current'?: 'page' | 'step' | 'date';
     'aria-pressed'?: boolean;
     'aria-describedby'?: string;
-    dataSet?: Readonly<Record<string, string>>;
-    onClick?: () => void;
     onKeyDown?: (event: KeyboardEvent) => void;
   }
   interface TextProps {
