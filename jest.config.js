@@ -5,12 +5,7 @@ const moduleNameMapper = {
 };
 
 // Prefixes of the packages that ship Flow, TypeScript or ES modules.
-const TRANSFORMED_PACKAGES = [
-  '@?react-native',
-  '@?expo',
-  'arktype',
-  'standard-navigation',
-];
+const TRANSFORMED_PACKAGES = ['@?react-native', '@?expo', 'arktype', 'standard-navigation'];
 // Already CommonJS, and a large share of the time that a cold Babel cache costs.
 const UNTRANSFORMED_DIRECTORIES = [
   '@react-native/babel-preset',
